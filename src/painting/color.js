@@ -1,0 +1,21 @@
+'worklet';
+
+// Linear sRGB to XYZ, each row already divided by the D65 white.
+export const RGB_TO_WHITE_RELATIVE_XYZ = [
+    [0.43395, 0.37621, 0.18984],
+    [0.212673, 0.715152, 0.072175],
+    [0.017757, 0.109468, 0.872775],
+];
+
+// Channels run from 0 to 255.
+export function srgbToLab(rgb) {
+    const [r, g, b] = rgb.map((level) => {
+        const value = level / 255;
+        return value > 0.04045 ? ((value + 0.055) / 1.055) ** 2.4 : value / 12.92;
+    });
+    const [x, y, z] = RGB_TO_WHITE_RELATIVE_XYZ.map((row) => {
+        const value = row[0] * r + row[1] * g + row[2] * b;
+        return value > 0.008856 ? Math.cbrt(value) : value * 7.787037 + 16 / 116;
+    });
+    return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+}

@@ -1,0 +1,132 @@
+import { RGB_TO_WHITE_RELATIVE_XYZ } from '../color';
+
+// Everything is computed in float: half has only 16 bits on tablets.
+// The shaders that write a mask pack four neighbouring pixels into one RGBA pixel, so that
+// what is read back is already one byte a pixel.
+
+export const SEGMENTS_PER_PASS = 32;
+export const MAX_PREVIEW_REDUCTION = 16;
+
+const stroke = `
+uniform shader photo;
+uniform shader before;
+uniform shader soFar;
+uniform float2 photoOffset;
+uniform float outer;
+uniform float fade;
+uniform float opacity;
+uniform float erases;
+uniform float matchesColor;
+uniform float tolerance;
+uniform float3 targetLab;
+uniform float segmentCount;
+uniform float4 segments[${SEGMENTS_PER_PASS}];
+
+float4 squaredDistance(float4 xs, float y) {
+    float4 nearest = float4(1e12);
+    for (int i = 0; i < ${SEGMENTS_PER_PASS}; i++) {
+        if (float(i) >= segmentCount) break;
+        float4 segment = segments[i];
+        float2 along = segment.zw;
+        float4 dx = xs - segment.x;
+        float dy = y - segment.y;
+        float4 t = saturate((dx * along.x + dy * along.y) / max(dot(along, along), 1e-8));
+        float4 offX = dx - t * along.x;
+        float4 offY = dy - t * along.y;
+        nearest = min(nearest, offX * offX + offY * offY);
+    }
+    return nearest;
+}
+
+float matches(float x, float y) {
+    float3 srgb = float3(photo.eval(float2(x, y) + photoOffset).rgb);
+    srgb = floor(srgb * 255.0 + 0.5) / 255.0;
+    float3 linear = mix(srgb / 12.92, pow((srgb + 0.055) / 1.055, float3(2.4)), step(0.04045, srgb));
+    float3 xyz = linear * float3x3(${RGB_TO_WHITE_RELATIVE_XYZ.flat().join(', ')});
+    float3 root = pow(max(xyz, 0.008856), float3(1.0 / 3.0));
+    float3 f = mix(xyz * 7.787037 + 16.0 / 116.0, root, step(0.008856, xyz));
+    float3 off = float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z)) - targetLab;
+    return step(dot(off, off), tolerance * tolerance);
+}
+
+half4 main(float2 at) {
+    float4 xs = floor(at.x) * 4.0 + float4(0.5, 1.5, 2.5, 3.5);
+    float y = floor(at.y) + 0.5;
+    float4 falloff = saturate((outer - sqrt(squaredDistance(xs, y))) / fade);
+    if (matchesColor > 0.0 && falloff != float4(0.0)) {
+        falloff *= float4(matches(xs.x, y), matches(xs.y, y), matches(xs.z, y), matches(xs.w, y));
+    }
+    float4 mask = floor(float4(before.eval(at)) * 255.0 + 0.5);
+    float4 earlier = float4(soFar.eval(at));
+    if (erases > 0.0) {
+        return half4(min(earlier, floor(mask - mask * falloff * opacity / 100.0 + 1e-4) / 255.0));
+    }
+    float4 raised = mask + max(255.0 * opacity / 100.0 - mask, 0.0) * falloff;
+    return half4(max(earlier, floor(raised + 0.5001) / 255.0));
+}`;
+
+// The mean of the source pixels that one preview pixel covers.
+const average = `
+uniform shader source;
+uniform float2 origin;
+uniform float reduction;
+
+float4 average(float2 pixel) {
+    float taps = ceil(reduction * 0.75);
+    float4 sum = float4(0.0);
+    for (float j = 0.5; j < ${MAX_PREVIEW_REDUCTION * 0.75}; j++) {
+        if (j > taps) break;
+        for (float i = 0.5; i < ${MAX_PREVIEW_REDUCTION * 0.75}; i++) {
+            if (i > taps) break;
+            sum += float4(source.eval(origin + (pixel + float2(i, j) / taps) * reduction));
+        }
+    }
+    return sum / (taps * taps);
+}`;
+
+const previewPhoto = `${average}
+half4 main(float2 at) {
+    return half4(half3(average(floor(at)).rgb), 1.0);
+}`;
+
+const previewMask = `${average}
+half4 main(float2 at) {
+    float2 first = floor(at) * float2(4.0, 1.0);
+    float2 next = float2(1.0, 0.0);
+    return half4(average(first).a, average(first + next).a,
+                 average(first + 2.0 * next).a, average(first + 3.0 * next).a);
+}`;
+
+const splash = `
+uniform shader photo;
+uniform shader mask;
+uniform float2 maskOrigin;
+
+half4 main(float2 at) {
+    float3 color = float3(photo.eval(at).rgb);
+    float grey = dot(color, float3(0.299, 0.587, 0.114));
+    return half4(half3(mix(float3(grey), color, float(mask.eval(at - maskOrigin).a))), 1.0);
+}`;
+
+// Catmull-Rom along one axis, widened by the reduction. Skia's own cubic is not, and so aliases.
+// Seven taps cover the largest reduction, from 20 MP to 7.
+const cubic = `
+uniform shader source;
+uniform float2 axis;
+uniform float origin;
+uniform float reduction;
+
+half4 main(float2 at) {
+    float centre = origin + dot(at, axis) * reduction;
+    float width = min(reduction, 1.75);
+    float4 sum = float4(0.0);
+    for (float i = -2.5; i < 4.0; i++) {
+        float tap = floor(centre) + i;
+        float d = min(abs(tap - centre) / width, 2.0);
+        float weight = d < 1.0 ? (1.5 * d - 2.5) * d * d + 1.0 : ((2.5 - 0.5 * d) * d - 4.0) * d + 2.0;
+        sum += weight * float4(source.eval(at * axis.yx + tap * axis).rgb, 1.0);
+    }
+    return half4(saturate(sum / sum.a));
+}`;
+
+export const SHADERS = { stroke, previewPhoto, previewMask, splash, cubic };

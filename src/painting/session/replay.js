@@ -1,0 +1,78 @@
+export const SNAPSHOT_EVERY = 20;
+
+// Brings the darkroom to any position in the history: from the nearest mask that it holds or
+// that is stored, it applies the strokes that follow, keeping each step.
+export function createReplay(darkroom, journal) {
+    let held = [];
+    let applying = null;
+    let snapshotDue = null;
+    let branch = 0;
+
+    const nearestHeld = (position) => Math.max(-1, ...held.filter((at) => at <= position));
+
+    async function store(kind, position) {
+        const startedOn = branch;
+        if (await journal.hasMask(kind, position)) return;
+        const file = await darkroom.encodeMask(position);
+        if (branch === startedOn) await journal.keepMask(kind, position, file);
+    }
+
+    async function storeSnapshot() {
+        const position = snapshotDue;
+        if (held.includes(position)) await store('snapshot', position);
+        snapshotDue = null;
+    }
+
+    async function load(position, cursor) {
+        const file = await journal.readMask(position);
+        if (file || position === 0) held = await darkroom.loadMask(position, file, cursor);
+        if (!held.includes(position)) journal.discardMask(position);
+    }
+
+    async function applySome(seq, cursor) {
+        if (applying?.seq !== seq) {
+            const stepCount = await darkroom.beginStroke(await journal.strokeAt(seq));
+            applying = { seq, stepCount, step: 0 };
+        }
+        if (applying.step < applying.stepCount) {
+            await darkroom.runStep('stroke', applying.step);
+            applying.step += 1;
+        }
+        if (applying.step === applying.stepCount) {
+            applying = null;
+            held = await darkroom.finishStroke(seq, cursor);
+            if (seq % SNAPSHOT_EVERY === 0) snapshotDue = seq;
+        }
+    }
+
+    return {
+        storeSnapshot,
+        storeMask: (position) => store('mask', position),
+        holds: (position) => held.includes(position),
+        isWithinReach: (position) => position - nearestHeld(position) <= SNAPSHOT_EVERY,
+
+        // `checkpoint` runs between the short steps, and throws to stop the work.
+        async reach(position, cursor, checkpoint) {
+            while (!held.includes(position)) {
+                const from = nearestHeld(position);
+                const stored = journal.nearestMask(position);
+                // One stroke is quicker than a file, and shares its neighbour's tiles.
+                if (snapshotDue !== null) await storeSnapshot();
+                else if (from < 0 || stored > from + 1) await load(stored, cursor);
+                else await applySome(from + 1, cursor);
+                checkpoint();
+            }
+        },
+
+        // Call when the strokes past `position` are replaced. Run the function that it returns
+        // once the work in hand has stopped.
+        branchAt(position) {
+            branch += 1;
+            return () => {
+                held = held.filter((at) => at <= position);
+                applying = null;
+                return darkroom.forgetAfter(position);
+            };
+        },
+    };
+}
