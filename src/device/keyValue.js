@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+// iOS keeps shorter values in one shared manifest, and deletes a longer value's own file before
+// the manifest is saved. Padded, every value has its own file and is replaced atomically.
+const OWN_FILE_LENGTH = 1025;
+
+export default {
+    // Null for a missing key. Rejects if the stored text is not JSON.
+    read: async (key) => JSON.parse(await AsyncStorage.getItem(key)),
+    write: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value).padEnd(OWN_FILE_LENGTH)),
+    async remove(keys) {
+        if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    },
+    keys: async (prefix) =>
+        (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+};

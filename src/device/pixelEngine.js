@@ -1,0 +1,19 @@
+import { Skia } from '@shopify/react-native-skia';
+import once from 'lodash/once';
+import { createGraphics } from '../painting/gpu/graphics';
+import runInBackground from './background';
+
+export default {
+    // This thread's own surface and shaders.
+    graphics: once(() => createGraphics(Skia)),
+    // The darkroom's methods, run on the background thread. Each returns a promise.
+    darkroom: new Proxy(
+        {},
+        {
+            get:
+                (_, job) =>
+                (...args) =>
+                    runInBackground(job, args),
+        },
+    ),
+};

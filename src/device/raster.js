@@ -1,0 +1,15 @@
+'worklet';
+import { disposing, imageInfo, PIXELS } from '../painting/gpu/graphics';
+
+// The two pixel operations in which Skia differs between tablets and the browser.
+export function createRaster(Skia) {
+    return {
+        // Skia's image is lazy here, and would decode the whole file again for every read.
+        decode: (file) =>
+            disposing((own) => {
+                const lazy = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(file))));
+                return lazy && lazy.makeNonTextureImage();
+            }),
+        readGrey: (image, rect) => image.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.grey)),
+    };
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import once from 'lodash/once';
+import { removeIfPresent, writeWhole } from './files';
+
+// Ours, then the folders where the picker and the system decoder leave their copies.
+const FOLDERS = ['scratch', 'ImagePicker', 'ImageManipulator'];
+
+const scratchFile = (name) => new File(Paths.cache, FOLDERS[0], name);
+
+// Temporary files, named by URI: photos on their way in and pictures on their way out.
+export default {
+    read: (uri) => new File(uri).bytes(),
+    async readStart(uri, length) {
+        const handle = new File(uri).open(FileMode.ReadOnly);
+        try {
+            return handle.readBytes(length);
+        } finally {
+            handle.close();
+        }
+    },
+    write(name, bytes) {
+        const file = scratchFile(name);
+        writeWhole(file, bytes);
+        return file.uri;
+    },
+    newUri() {
+        const file = scratchFile(randomUUID());
+        file.parentDirectory.create({ idempotent: true });
+        return file.uri;
+    },
+    download: (url, uri, { signal, onProgress }) =>
+        File.downloadFileAsync(url, new File(uri), { signal, onProgress }),
+    remove: (uri) => removeIfPresent(new File(uri)),
+    clearLeftovers: once(() =>
+        FOLDERS.forEach((name) => removeIfPresent(new Directory(Paths.cache, name))),
+    ),
+};

@@ -1,0 +1,59 @@
+import { format } from 'date-fns/format';
+import { randomUUID } from 'expo-crypto';
+import files from '../../device/files';
+import scratchFiles from '../../device/scratchFiles';
+import { withClaim } from '../claim';
+import { eraseDraft } from '../deleteDraft';
+import { lowStorage } from '../problems';
+import { newRecord, writeLabel, writeRecord } from '../record';
+import { prepareOriginal } from './prepareOriginal';
+
+const MIN_FREE_BYTES = 100_000_000;
+const TITLE_LENGTH = 40;
+
+function titleFor(fileName, date) {
+    const stem = (fileName ?? '').replace(/\.[^.]*$/, '').trim();
+    // Cutting must not leave half of an emoji behind.
+    return stem.slice(0, TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '') || format(date, 'PP');
+}
+
+export async function requireFreeSpace() {
+    if ((await files.freeBytes()) < MIN_FREE_BYTES) throw lowStorage();
+}
+
+// The record is what makes the draft exist, so it follows the original.
+async function store(record, jpeg) {
+    try {
+        await files.write(record.originalPath, jpeg);
+        await writeRecord(record);
+        await writeLabel(record);
+    } catch {
+        await eraseDraft(record.id);
+        throw lowStorage();
+    }
+}
+
+// Makes a draft of the scratch file at `uri`, which is then removed. Resolves to the draft's id.
+export async function createDraft(source, { uri, name, ref }) {
+    try {
+        await requireFreeSpace();
+        const id = randomUUID();
+        return await withClaim(id, async () => {
+            const { jpeg, width, height } = await prepareOriginal(uri);
+            const now = new Date();
+            const label = {
+                id,
+                createdAt: now.toISOString(),
+                source,
+                sourceRef: ref ?? name ?? '',
+                title: titleFor(name, now),
+                width,
+                height,
+            };
+            await store(newRecord(label), jpeg);
+            return id;
+        });
+    } finally {
+        scratchFiles.remove(uri);
+    }
+}

@@ -1,0 +1,45 @@
+import pixelEngine from '../../device/pixelEngine';
+import scratchFiles from '../../device/scratchFiles';
+import decodeToPng from '../../device/systemDecoder';
+import Problem from '../../utilities/Problem';
+import { MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE } from '../../utilities/photoLimits';
+import { sideTooLong, tooManyPixels, unreadablePhoto } from '../problems';
+import { readHeader, readSize } from './header';
+
+// Nearly every file states its size within this, so a huge one is refused without being loaded.
+const HEADER_BYTES = 1_000_000;
+
+function enforceLimits(size) {
+    if (!size) return;
+    if (size.width * size.height > MAX_PHOTO_PIXELS) throw tooManyPixels(size);
+    if (Math.max(size.width, size.height) > MAX_PHOTO_SIDE) throw sideTooLong();
+}
+
+async function toOriginal(uri) {
+    const { darkroom } = pixelEngine;
+    enforceLimits(readSize(await scratchFiles.readStart(uri, HEADER_BYTES)));
+    const bytes = await scratchFiles.read(uri);
+    const header = readHeader(bytes);
+    enforceLimits(header.size);
+    if (!header.size || header.isCutOff) return null;
+
+    if (header.isUprightSrgbJpeg) {
+        const size = await darkroom.measure(bytes);
+        return size && { jpeg: bytes, ...size };
+    }
+    if (header.suitsSkia) return darkroom.convert(bytes);
+
+    const png = await decodeToPng({ uri, bytes, header });
+    // A raw file's header may describe only its preview.
+    enforceLimits(readSize(png));
+    return darkroom.convert(png);
+}
+
+// Makes { jpeg, width, height } of a scratch file: upright, sRGB, full size, encoded at most once.
+export async function prepareOriginal(uri) {
+    const original = await toOriginal(uri).catch((error) => {
+        throw error instanceof Problem ? error : unreadablePhoto();
+    });
+    if (!original) throw unreadablePhoto();
+    return original;
+}

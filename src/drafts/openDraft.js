@@ -1,0 +1,54 @@
+import { randomUUID } from 'expo-crypto';
+import files from '../device/files';
+import pixelEngine from '../device/pixelEngine';
+import { createSession } from '../painting/session/session';
+import { claimDraft } from './claim';
+import { readHeader } from './import/header';
+import { openDraftJournal } from './journal/draftJournal';
+import { openPracticeJournal } from './journal/practiceJournal';
+import { damagedDraft, deletedDraft, newerDraft } from './problems';
+import { readOrRecover } from './recovery';
+
+const { darkroom } = pixelEngine;
+const REFUSALS = { damaged: damagedDraft, newer: newerDraft, missing: deletedDraft };
+
+// `load` opens a photo in the darkroom and gives { photo, journal } and anything else of use.
+async function openForEditing(id, onFault, load) {
+    const release = await claimDraft(id);
+    const finish = () => darkroom.closePhoto().finally(release);
+    try {
+        const loaded = await load();
+        const session = createSession({
+            ...loaded,
+            graphics: pixelEngine.graphics(),
+            darkroom,
+            onFault,
+        });
+        const close = () => session.close().then(loaded.journal.close).finally(finish);
+        return { ...loaded, session, close };
+    } catch (error) {
+        await finish();
+        throw error;
+    }
+}
+
+// Resolves to { record, session, journal, close }.
+// `onFault(error, canGoOn)` is called whenever a state of the history cannot be shown.
+export function openDraft(id, onFault) {
+    return openForEditing(id, onFault, async () => {
+        const { condition, record } = await readOrRecover(id);
+        if (!record) throw REFUSALS[condition]();
+        const jpeg = await files.read(record.originalPath);
+        const photo = jpeg && !readHeader(jpeg).isCutOff && (await darkroom.openPhoto(jpeg));
+        if (photo?.width !== record.width || photo.height !== record.height) throw damagedDraft();
+        return { record, photo, journal: await openDraftJournal(record) };
+    });
+}
+
+// The same editing on a JPEG, without making a draft.
+export function openPractice(jpeg, onFault) {
+    return openForEditing(randomUUID(), onFault, async () => ({
+        photo: await darkroom.openPhoto(jpeg),
+        journal: openPracticeJournal(),
+    }));
+}
