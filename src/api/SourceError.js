@@ -1,0 +1,16 @@
+const MESSAGES = {
+    unreachable: 'Facebook can’t be reached. Check your connection and try again.',
+    refused: 'Facebook refused the request. Try again in a moment.',
+    rateLimited: 'Facebook has had too many requests. Wait a few minutes and try again.',
+    declined: 'Lonehue needs your permission to see your Facebook photos.',
+    expired: 'Your Facebook sign-in has expired. Sign in again to see your photos.',
+    signedOut: 'Sign in to Facebook to see your albums.',
+};
+
+// Carries only its kind. The request that failed holds the token, which must reach no log.
+export default class SourceError extends Error {
+    constructor(kind) {
+        super(MESSAGES[kind]);
+        this.kind = kind;
+    }
+}

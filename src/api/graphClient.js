@@ -1,0 +1,36 @@
+import { create } from 'axios';
+import inRange from 'lodash/inRange';
+import tokenStore from '../device/tokenStore';
+import SourceError from './SourceError';
+
+export const GRAPH_VERSION = 'v25.0';
+
+function kindOf(response) {
+    const code = response?.data?.error?.code;
+    if (!response || response.status < 400) return 'unreachable';
+    if ([102, 190].includes(code)) return 'expired';
+    if (code === 10 || inRange(code, 200, 300)) return 'declined';
+    if ([4, 17, 32, 613].includes(code)) return 'rateLimited';
+    return 'refused';
+}
+
+const graphClient = create({
+    baseURL: `https://graph.facebook.com/${GRAPH_VERSION}`,
+    timeout: 15_000,
+    // The token can then go nowhere else, whatever address a response holds.
+    allowAbsoluteUrls: false,
+});
+
+graphClient.interceptors.request.use(async (config) => {
+    config.headers.Authorization = `Bearer ${await tokenStore.read()}`;
+    return config;
+});
+
+graphClient.interceptors.response.use(
+    // Every call asks for a list. Anything else is from something in between, like a hotspot.
+    ({ data }) =>
+        Array.isArray(data?.data) ? data : Promise.reject(new SourceError('unreachable')),
+    ({ response }) => Promise.reject(new SourceError(kindOf(response))),
+);
+
+export default graphClient;
