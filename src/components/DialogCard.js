@@ -1,0 +1,49 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
+import { common, palette } from '../styles/theme';
+import Overlay from './Overlay';
+import Words from './Words';
+
+export default function DialogCard({ title, onDismiss, children }) {
+    useAnnouncement(title);
+    return (
+        <Overlay
+            label={title}
+            backdrop={palette.backdrop}
+            style={styles.layer}
+            onDismiss={onDismiss}
+        >
+            <View style={styles.bands}>
+                <ScrollView
+                    style={styles.stripes}
+                    contentContainerStyle={styles.content}
+                    alwaysBounceVertical={false}
+                >
+                    <Words kind="heading" role="heading">
+                        {title}
+                    </Words>
+                    {children}
+                </ScrollView>
+            </View>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: { ...common.centred, padding: 24 },
+    bands: {
+        width: '100%',
+        maxWidth: 460,
+        maxHeight: '90%',
+        paddingVertical: 18,
+        borderRadius: 10,
+        backgroundColor: palette.violet,
+    },
+    stripes: {
+        borderTopWidth: 5,
+        borderBottomWidth: 5,
+        borderColor: palette.pollen,
+        backgroundColor: palette.white,
+    },
+    content: { padding: 24, gap: 12 },
+});

@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import useFileUri from '../hooks/useFileUri';
+import PhotoTile from './PhotoTile';
+
+const UNOPENABLE = {
+    damaged: {
+        icon: 'image-broken-variant',
+        title: 'Damaged draft',
+        caption: 'Touch and hold to delete',
+    },
+    newer: { icon: 'update', title: 'Needs a newer Lonehue', caption: 'Update the app to open it' },
+};
+
+function describe({ title, updatedAt }) {
+    return {
+        title,
+        caption: `Edited ${format(updatedAt, isToday(updatedAt) ? "'today', p" : 'PP, p')}`,
+    };
+}
+
+export default function DraftTile({ draft, onOpen, onMenu }) {
+    const uri = useFileUri(draft.record?.thumbnailPath);
+    const text = draft.record ? describe(draft.record) : UNOPENABLE[draft.condition];
+    const openMenu = (event) => onMenu(draft, event);
+    return (
+        <PhotoTile
+            {...text}
+            label={`Draft: ${text.title}. ${text.caption}`}
+            uri={uri}
+            onPress={() => onOpen(draft.id)}
+            onLongPress={openMenu}
+            accessibilityActions={[{ name: 'longpress', label: 'Delete' }]}
+            onAccessibilityAction={openMenu}
+        />
+    );
+}

@@ -1,0 +1,16 @@
+import { StyleSheet, Text } from 'react-native';
+import { fonts, palette } from '../styles/theme';
+
+export default function Words({ kind = 'body', color = palette.ink, style, ...textProps }) {
+    return (
+        <Text maxFontSizeMultiplier={2} style={[styles[kind], { color }, style]} {...textProps} />
+    );
+}
+
+const styles = StyleSheet.create({
+    title: { fontFamily: fonts.bold, fontSize: 25 },
+    heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+    label: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+    body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+    caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 18 },
+});

@@ -1,0 +1,101 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { onWheelZoom } from '../../device/browserEvents';
+import PictureView from '../../device/PictureView';
+import ThumbnailCamera from '../../device/ThumbnailCamera';
+import useStore from '../../hooks/useStore';
+import { THUMBNAIL_QUALITY, thumbnailSize } from '../../painting/outputSize';
+import { common, palette } from '../../styles/theme';
+import BrushPointer from './BrushPointer';
+import OpeningMessage from './OpeningMessage';
+import TouchMark from './TouchMark';
+
+// Skia's view fixes its density when it loads.
+const PIXEL_RATIO = PixelRatio.get();
+
+// A pan with no limit on fingers, used only for its touches: it reports each where it lands,
+// and alike on every platform.
+function touchGesture(touches) {
+    return Gesture.Pan()
+        .withTestId('canvas-touches')
+        .minDistance(0)
+        .runOnJS(true)
+        .onTouchesDown((event) => touches.down(event.changedTouches, performance.now()))
+        .onTouchesMove((event) => touches.move(event.changedTouches, performance.now()))
+        .onTouchesUp((event) => touches.up(event.changedTouches, performance.now()))
+        .onFinalize(touches.interrupt);
+}
+
+// `markedPath` is a list of image points: where the tutorial says to touch, then to drag.
+export default function PhotoCanvas({ session, markedPath = [] }) {
+    const { canvas, photo, setCamera } = session;
+    const { isBusy, hasPicture } = useStore(session.store);
+    const [size, setSize] = useState(null);
+    const area = useRef(null);
+    const view = useRef(null);
+    const pointer = useSharedValue(null);
+    const placement = useSharedValue(null);
+    const gesture = useMemo(() => touchGesture(canvas.touches), [canvas]);
+
+    useEffect(() => onWheelZoom(area.current, canvas.zoomAt), [canvas]);
+    useEffect(() => {
+        if (!size) return;
+        return canvas.attach({
+            size: { ...size, ratio: PIXEL_RATIO },
+            requestDraw: (record) => view.current?.requestDraw(record),
+            showGuides(guides) {
+                pointer.set(guides.pointer);
+                placement.set(guides.placement);
+            },
+        });
+    }, [canvas, size, pointer, placement]);
+
+    function measure({ nativeEvent: { layout } }) {
+        const width = Math.floor(layout.width);
+        const height = Math.floor(layout.height);
+        const isNew = width !== size?.width || height !== size.height;
+        if (isNew && width > 0 && height > 0) setSize({ width, height });
+    }
+
+    return (
+        <View ref={area} onLayout={measure} style={styles.area}>
+            <ThumbnailCamera
+                ref={setCamera}
+                pixels={thumbnailSize(photo)}
+                quality={THUMBNAIL_QUALITY}
+            />
+            <GestureDetector gesture={gesture}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label="Photo canvas"
+                    aria-busy={isBusy}
+                    collapsable={false}
+                    style={styles.canvas}
+                >
+                    {size && <PictureView ref={view} size={size} />}
+                </View>
+            </GestureDetector>
+            {hasPicture ? (
+                markedPath.map((point, index) => (
+                    <TouchMark
+                        key={index}
+                        point={point}
+                        diameter={index === 0 ? 56 : 10}
+                        placement={placement}
+                    />
+                ))
+            ) : (
+                <OpeningMessage />
+            )}
+            <BrushPointer pointer={pointer} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { flex: 1, overflow: 'hidden' },
+    canvas: { ...common.cover, backgroundColor: palette.charcoal },
+});

@@ -1,0 +1,55 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotices } from '../components/NoticeContext';
+import { deleteDraft } from '../drafts/deleteDraft';
+import { fonts, palette } from '../styles/theme';
+
+const CONFIRMATION = {
+    title: 'Delete this draft?',
+    message: 'Its edits will be gone for good. The photo in your library is not affected.',
+    dismissLabel: 'Cancel',
+    confirm: { label: 'Delete', tone: 'danger' },
+};
+
+// Gives the handler for a long press on a draft.
+export default function useDraftMenu(onDeleted) {
+    const { showActionSheetWithOptions } = useActionSheet();
+    const { ask, explain } = useNotices();
+    const { bottom } = useSafeAreaInsets();
+
+    async function confirmDelete({ id }) {
+        if (!(await ask(CONFIRMATION))) return;
+        await deleteDraft(id).catch((error) => explain(error, 'The draft could not be deleted'));
+        onDeleted();
+    }
+
+    return (draft, event) =>
+        showActionSheetWithOptions(
+            {
+                title: draft.record?.title,
+                options: ['Delete', 'Cancel'],
+                destructiveButtonIndex: 0,
+                cancelButtonIndex: 1,
+                // The touched view's tag, which an iPad's popover points at.
+                anchor: event.nativeEvent.target,
+                destructiveColor: palette.danger,
+                containerStyle: { ...styles.sheet, marginBottom: bottom + 24 },
+                titleTextStyle: styles.title,
+                textStyle: styles.option,
+            },
+            (choice) => choice === 0 && confirmDelete(draft),
+        );
+}
+
+const styles = StyleSheet.create({
+    sheet: {
+        alignSelf: 'center',
+        width: '90%',
+        maxWidth: 460,
+        borderRadius: 10,
+        overflow: 'hidden',
+    },
+    title: { fontFamily: fonts.regular, color: palette.inkSoft },
+    option: { fontFamily: fonts.bold },
+});

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useNotices } from '../components/NoticeContext';
+import { askBeforeUnload } from '../device/browserEvents';
+import useOneAtATime from './useOneAtATime';
+
+const UNSAVED = {
+    title: 'Leave without saving?',
+    message:
+        'Your latest changes could not be saved, and will be lost. Free up some storage to keep them.',
+    dismissLabel: 'Keep editing',
+    confirm: { label: 'Leave', tone: 'danger' },
+};
+
+// However the user leaves the Editor, their work and its thumbnail are stored first.
+export default function useLeaveGuard({ session, journal }, isFailing) {
+    const navigation = useNavigation();
+    const { ask } = useNotices();
+    const runAlone = useOneAtATime();
+
+    usePreventRemove(true, ({ data }) =>
+        runAlone(async () => {
+            session.canvas.touches.interrupt();
+            await session.storeThumbnail();
+            if ((await journal.flush()) || (await ask(UNSAVED))) navigation.dispatch(data.action);
+        }),
+    );
+
+    useEffect(() => (isFailing ? askBeforeUnload() : undefined), [isFailing]);
+}

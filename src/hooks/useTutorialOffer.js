@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useNotices } from '../components/NoticeContext';
+import { changeSettings, readSettings } from '../device/settings';
+
+const OFFER = {
+    title: 'New to Smart Mode?',
+    message:
+        'Touch a color and drag, and only that color comes back. Try it on a practice photo in five short steps.',
+    dismissLabel: 'Not now',
+    confirm: { label: 'Show me' },
+};
+
+// The Editor always opens in Smart Mode, so its first opening is the moment to offer.
+export default function useTutorialOffer(session, onAccept) {
+    const { ask } = useNotices();
+
+    const offer = useEffectEvent(async ({ tutorialDone, tutorialOffered }) => {
+        if (tutorialDone || tutorialOffered || session.canvas.isPainting()) return;
+        changeSettings({ tutorialOffered: true });
+        if (await ask(OFFER)) onAccept();
+    });
+
+    useEffect(() => {
+        readSettings().then((settings) => offer(settings));
+    }, []);
+}

@@ -1,0 +1,79 @@
+import { useCallback } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import ActionBar from '../components/ActionBar';
+import DraftTile from '../components/DraftTile';
+import ImportDialog from '../components/ImportDialog';
+import PageMessage from '../components/PageMessage';
+import TileGrid from '../components/TileGrid';
+import TitleBand from '../components/TitleBand';
+import useDraftMenu from '../hooks/useDraftMenu';
+import useDrafts from '../hooks/useDrafts';
+import useLibraryImport from '../hooks/useLibraryImport';
+import { common } from '../styles/theme';
+
+export default function HomeScreen({ navigation }) {
+    const { drafts, hasFailed, refresh } = useDrafts();
+    const openEditor = useCallback(
+        (draftId) => navigation.navigate('Editor', { draftId }),
+        [navigation],
+    );
+    const { isImporting, startImport } = useLibraryImport(openEditor);
+    const openMenu = useDraftMenu(refresh);
+
+    return (
+        <View style={common.page}>
+            <TitleBand
+                title="Lonehue"
+                emblem={
+                    <Image
+                        source={require('../../assets/icons/emblem.png')}
+                        style={styles.emblem}
+                    />
+                }
+            />
+            {hasFailed && (
+                <PageMessage
+                    icon="alert-circle"
+                    headline="Your drafts could not be loaded"
+                    action={{ label: 'Retry', onPress: refresh }}
+                />
+            )}
+            {!hasFailed && !drafts && <PageMessage headline="Loading drafts…" />}
+            {drafts?.length === 0 && (
+                <PageMessage
+                    icon="image-plus"
+                    headline="No drafts yet – pick a photo to start."
+                    advice="It turns grey, and your finger brings the color back."
+                />
+            )}
+            {drafts?.length > 0 && (
+                <TileGrid
+                    items={drafts}
+                    renderTile={(draft) => (
+                        <DraftTile draft={draft} onOpen={openEditor} onMenu={openMenu} />
+                    )}
+                />
+            )}
+            <ActionBar
+                actions={[
+                    { label: 'New from Library', icon: 'image-multiple', onPress: startImport },
+                    {
+                        label: 'New from Facebook',
+                        icon: 'facebook',
+                        onPress: () => navigation.navigate('FacebookAlbums'),
+                    },
+                    {
+                        label: 'Tutorial',
+                        icon: 'school',
+                        onPress: () => navigation.navigate('Tutorial'),
+                    },
+                ]}
+            />
+            {isImporting && <ImportDialog />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    emblem: { width: 38, height: 38 },
+});
