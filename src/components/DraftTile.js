@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
+import { useRef } from 'react';
 import useFileUri from '../hooks/useFileUri';
 import PhotoTile from './PhotoTile';
 
@@ -9,7 +10,7 @@ const UNOPENABLE = {
         title: 'Damaged draft',
         caption: 'Touch and hold to delete',
     },
-    newer: { icon: 'update', title: 'Needs a newer Lonehue', caption: 'Update the app to open it' },
+    newer: { icon: 'update', title: 'Newer draft', caption: 'Update the app to open it' },
 };
 
 function describe({ title, updatedAt }) {
@@ -22,7 +23,18 @@ function describe({ title, updatedAt }) {
 export default function DraftTile({ draft, onOpen, onMenu }) {
     const uri = useFileUri(draft.record?.thumbnailPath);
     const text = draft.record ? describe(draft.record) : UNOPENABLE[draft.condition];
-    const openMenu = (event) => onMenu(draft, event);
+    const isHeld = useRef(false);
+
+    function openMenu(event) {
+        isHeld.current = true;
+        onMenu(draft, event);
+    }
+
+    // A browser would turn the lift into a click on the menu's backdrop, and so close it.
+    function endTouch(event) {
+        if (isHeld.current) event.preventDefault();
+    }
+
     return (
         <PhotoTile
             {...text}
@@ -30,6 +42,8 @@ export default function DraftTile({ draft, onOpen, onMenu }) {
             uri={uri}
             onPress={() => onOpen(draft.id)}
             onLongPress={openMenu}
+            onTouchStart={() => (isHeld.current = false)}
+            onTouchEnd={endTouch}
             accessibilityActions={[{ name: 'longpress', label: 'Delete' }]}
             onAccessibilityAction={openMenu}
         />

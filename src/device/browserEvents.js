@@ -1,4 +1,4 @@
-// A tablet has neither a wheel nor a page to close.
-export function onWheelZoom() {}
+// A tablet has no browser gestures, no wheel and no page to close.
+export function claimCanvasInput() {}
 
 export function askBeforeUnload() {}

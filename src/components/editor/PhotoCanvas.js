@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { onWheelZoom } from '../../device/browserEvents';
+import { claimCanvasInput } from '../../device/browserEvents';
 import PictureView from '../../device/PictureView';
 import ThumbnailCamera from '../../device/ThumbnailCamera';
 import useStore from '../../hooks/useStore';
@@ -39,7 +39,7 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
     const placement = useSharedValue(null);
     const gesture = useMemo(() => touchGesture(canvas.touches), [canvas]);
 
-    useEffect(() => onWheelZoom(area.current, canvas.zoomAt), [canvas]);
+    useEffect(() => claimCanvasInput(area.current, canvas.zoomAt), [canvas]);
     useEffect(() => {
         if (!size) return;
         return canvas.attach({

@@ -56,7 +56,7 @@ export function previewMaskChanges(graphics, mask, earlier, frame) {
             const source = own(graphics.sample(image, SAMPLING.linear));
             return graphics.shader('previewMask', placeOn(rect, piece, frame.scale), [source]);
         };
-        jobs.push({ index, top: 0, count: area.height, tile: null, makeShader });
+        jobs.push({ index, top: 0, count: area.height, width: area.width, tile: null, makeShader });
     });
     const drawn = renderTileRows(graphics, jobs);
     return cleared.concat(jobs.map(({ index }, i) => ({ index, tile: drawn[i] })));

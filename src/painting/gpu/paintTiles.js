@@ -1,5 +1,4 @@
 'worklet';
-import { TILE } from '../mask';
 import { PIXELS, SAMPLING } from './graphics';
 import { SEGMENTS_PER_PASS } from './shaders';
 import { rowsReached } from './strokePlan';
@@ -53,7 +52,7 @@ export function paintTiles(graphics, plan, { before, soFar, photoUnder }) {
                 tile === before.tiles[index] ? base : samplePacked(graphics, tile, own),
             ]);
         };
-        return { ...rowsReached(segments, rect, plan.outer), tile, makeShader };
+        return { ...rowsReached(segments, rect, plan.outer), width: rect.width, tile, makeShader };
     }
 
     function runPass(entries, first) {

@@ -6,15 +6,17 @@ export const PACKED_TILE = { width: TILE / 4, height: TILE };
 export const TILES_PER_READ = SURFACE_SIZE.height / TILE;
 
 // Draws a strip of packed mask rows for each job, one under another, and reads many back at once.
-// A job is { tile, top, count, makeShader(own) }, and gives a copy of its tile with those rows new.
+// A job is { tile, top, count, width, makeShader(own) }. It gives its tile with those rows new.
 export function renderTileRows(graphics, jobs) {
     const results = [];
     for (let first = 0; first < jobs.length; first += TILES_PER_READ) {
         const batch = jobs.slice(first, first + TILES_PER_READ);
         let height = 0;
         disposing((own) => {
-            const starts = batch.map(({ top, count, makeShader }) => {
-                const rows = { x: 0, y: top, width: PACKED_TILE.width, height: count };
+            const starts = batch.map(({ top, count, width, makeShader }) => {
+                // One column more than is needed, for a filter to read at the mask's edge.
+                const columns = Math.min(PACKED_TILE.width, Math.ceil(width / 4) + 1);
+                const rows = { x: 0, y: top, width: columns, height: count };
                 graphics.fill(own(makeShader(own)), rows, height - top);
                 height += count;
                 return height - count;

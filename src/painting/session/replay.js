@@ -23,9 +23,15 @@ export function createReplay(darkroom, journal) {
         snapshotDue = null;
     }
 
+    function arriveAt(position, nowHeld) {
+        held = nowHeld;
+        if (position > 0 && position % SNAPSHOT_EVERY === 0) snapshotDue = position;
+    }
+
     async function load(position, cursor) {
         const file = await journal.readMask(position);
-        if (file || position === 0) held = await darkroom.loadMask(position, file, cursor);
+        if (file || position === 0)
+            arriveAt(position, await darkroom.loadMask(position, file, cursor));
         if (!held.includes(position)) journal.discardMask(position);
     }
 
@@ -40,8 +46,7 @@ export function createReplay(darkroom, journal) {
         }
         if (applying.step === applying.stepCount) {
             applying = null;
-            held = await darkroom.finishStroke(seq, cursor);
-            if (seq % SNAPSHOT_EVERY === 0) snapshotDue = seq;
+            arriveAt(seq, await darkroom.finishStroke(seq, cursor));
         }
     }
 
