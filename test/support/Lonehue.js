@@ -1,0 +1,176 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { listFiles, readRecords } from './browserStorage.js';
+import Fingers, { centreOf, line } from './Fingers.js';
+import { decode } from './pictures.js';
+
+// The app in a browser page, worked as a user works it.
+export default class Lonehue {
+    static async open(page, url) {
+        await page.goto(url);
+        const app = new Lonehue(page, new Fingers(await page.context().newCDPSession(page)));
+        await app.atHome();
+        return app;
+    }
+
+    constructor(page, fingers) {
+        this.page = page;
+        this.fingers = fingers;
+        this.canvas = page.getByRole('img', { name: 'Photo canvas' });
+        this.tiles = page.getByRole('button', { name: /^Draft/ });
+    }
+
+    button = (name) => this.page.getByRole('button', { name, exact: true });
+    dialog = (name) => this.page.getByRole('dialog', { name });
+    tap = (name) => this.button(name).tap();
+    chooseMode = (name) => this.page.getByRole('radio', { name }).tap();
+
+    async atHome() {
+        await this.button('New from Library').waitFor();
+        await this.page.getByText('Loading drafts…').waitFor({ state: 'hidden' });
+    }
+
+    async back() {
+        await this.tap('Back');
+        await this.atHome();
+    }
+
+    settled() {
+        return this.page.waitForFunction(() =>
+            document.querySelector('[aria-label="Photo canvas"]:not([aria-busy="true"])'),
+        );
+    }
+
+    // `file` is a path or the file's bytes.
+    async pick(file, name = 'photo.jpg') {
+        const chooser = this.page.waitForEvent('filechooser');
+        await this.tap('New from Library');
+        await (
+            await chooser
+        ).setFiles(typeof file === 'string' ? file : { name, mimeType: '', buffer: file });
+    }
+
+    // Declines the tutorial if it is offered.
+    async enterEditor() {
+        await this.settled();
+        if (await this.button('Not now').isVisible()) await this.tap('Not now');
+        this.photo = await this.newestRecord();
+    }
+
+    async importPhoto(file, name) {
+        await this.pick(file, name);
+        await this.enterEditor();
+    }
+
+    async openDraft(index = 0) {
+        await this.tiles.nth(index).tap();
+        await this.enterEditor();
+    }
+
+    async newestRecord() {
+        const records = Object.values(await readRecords(this.page, 'draft:'));
+        return records.sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
+    }
+
+    // Every key and file that belongs to a draft.
+    async storedNames() {
+        const keys = Object.keys(await readRecords(this.page)).filter((key) => key.includes(':'));
+        return [...keys, ...(await listFiles(this.page))];
+    }
+
+    async rotate(size) {
+        await this.page.setViewportSize(size);
+        await this.page.waitForFunction(
+            (width) => (document.querySelector('canvas')?.clientWidth ?? width) === width,
+            size.width,
+        );
+    }
+
+    async askToDelete() {
+        await this.fingers.hold(this.tiles.first());
+        // The menu ignores taps until it has slid into place.
+        await expect(async () => {
+            await this.tap('Delete');
+            await this.dialog('Delete this draft?').waitFor({ timeout: 5000 });
+        }).toPass();
+    }
+
+    // Breaks a built-in that the Save sheet needs in order to render, and opens the sheet.
+    async provokeCrash() {
+        await this.button('Save').evaluate(async (button) => {
+            const { round } = Math;
+            Math.round = null;
+            button.click();
+            await Promise.resolve();
+            Math.round = round;
+        });
+    }
+
+    setPhotoSourceMode(mode) {
+        return this.page.evaluate((value) => (globalThis.photoSourceMode = value), mode);
+    }
+
+    // `settings` maps slider names to values.
+    async setBrush(settings) {
+        await this.tap('Brush');
+        for (const [name, value] of Object.entries(settings)) {
+            const slider = this.page.getByRole('slider', { name });
+            for (let gap; (gap = value - (await slider.getAttribute('aria-valuenow'))) !== 0;) {
+                await slider.press(
+                    `${Math.abs(gap) >= 10 ? 'Page' : 'Arrow'}${gap > 0 ? 'Up' : 'Down'}`,
+                );
+            }
+        }
+        await this.page.keyboard.press('Escape');
+    }
+
+    // Where the photo lies on the page at 1×.
+    async fittedBox() {
+        const box = await this.canvas.boundingBox();
+        const scale = Math.min(box.width / this.photo.width, box.height / this.photo.height);
+        const [width, height] = [this.photo.width * scale, this.photo.height * scale];
+        const { x, y } = centreOf(box);
+        return { x: x - width / 2, y: y - height / 2, width, height, scale };
+    }
+
+    async toPage(points) {
+        const { x, y, scale } = await this.fittedBox();
+        return points.map((point) => ({ x: x + point.x * scale, y: y + point.y * scale }));
+    }
+
+    // A stroke through image points, at 1×.
+    async paint(...points) {
+        await this.fingers.drag(await this.toPage(points));
+    }
+
+    async revealAll() {
+        await this.chooseMode('Color brush');
+        await this.setBrush({ Size: 200, Hardness: 100 });
+        const { x, y, width, height } = await this.canvas.boundingBox();
+        const rows = line({ x: x + 2, y: y + 2 }, { x: x + 2, y: y + height - 2 });
+        await this.fingers.drag(rows.flatMap((start) => [start, { ...start, x: x + width - 2 }]));
+    }
+
+    async screen() {
+        await this.settled();
+        return decode(await this.page.screenshot());
+    }
+
+    async canvasPicture() {
+        await this.settled();
+        return decode(await this.page.screenshot({ clip: await this.canvas.boundingBox() }));
+    }
+
+    // The colors on screen at image points, at 1×.
+    async colorsAt(...points) {
+        return (await this.toPage(points)).map((await this.screen()).at);
+    }
+
+    // Resolves to the saved file's bytes.
+    async save() {
+        await this.tap('Save');
+        const download = this.page.waitForEvent('download');
+        await this.tap('Save to Photos');
+        return readFile(await (await download).path());
+    }
+}

@@ -1,0 +1,105 @@
+// expo-file-system over real temporary files.
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import { nativeCall, tablet, thisProcess } from './tablet';
+
+class Entry {
+    constructor(start, ...names) {
+        this.path = path.join(start.path ?? fileURLToPath(start), ...names);
+        this.uri = pathToFileURL(this.path).href;
+        this.name = path.basename(this.path);
+    }
+
+    get exists() {
+        return (
+            fs.existsSync(this.path) &&
+            fs.statSync(this.path).isDirectory() === this instanceof Directory
+        );
+    }
+
+    get parentDirectory() {
+        return new Directory(this, '..');
+    }
+
+    // Throws for a missing path. A folder goes file by file.
+    delete() {
+        tablet.change(thisProcess, {
+            whole: () => fs.rmSync(this.path, { recursive: true }),
+            part: () =>
+                this.list?.()
+                    .slice(0, 2)
+                    .forEach((entry) => fs.rmSync(entry.path)),
+        });
+    }
+}
+
+export class Directory extends Entry {
+    create({ intermediates = false, idempotent = false } = {}) {
+        if (this.exists && !idempotent) throw new Error('Destination already exists');
+        if (!this.exists)
+            tablet.change(thisProcess, {
+                whole: () => fs.mkdirSync(this.path, { recursive: intermediates }),
+            });
+    }
+
+    list() {
+        return fs
+            .readdirSync(this.path, { withFileTypes: true })
+            .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
+    }
+}
+
+export class File extends Entry {
+    // Streams into the target, as Android does, so a failure can leave part of it.
+    static async downloadFileAsync(url, target, { signal, onProgress }) {
+        if (target.exists) throw new Error('Destination already exists');
+        const { data } = await axios.get(url, { signal, responseType: 'stream' });
+        for await (const chunk of data) {
+            fs.appendFileSync(target.path, chunk);
+            onProgress({ bytesWritten: target.size });
+        }
+        return target;
+    }
+
+    get size() {
+        return this.exists ? fs.statSync(this.path).size : 0;
+    }
+
+    bytes() {
+        tablet.reads.push(this.name);
+        return nativeCall(() => new Uint8Array(fs.readFileSync(this.path)));
+    }
+
+    open() {
+        const bytes = fs.readFileSync(this.path);
+        return { readBytes: (length) => new Uint8Array(bytes.subarray(0, length)), close() {} };
+    }
+
+    write(bytes) {
+        try {
+            tablet.change(thisProcess, {
+                bytes: bytes.length,
+                whole: () => fs.writeFileSync(this.path, bytes),
+                part: () => fs.writeFileSync(this.path, bytes.subarray(0, bytes.length / 2)),
+            });
+        } catch (error) {
+            // Android ignores how much of a write went through.
+            if (Platform.OS !== 'android' || !thisProcess.isAlive || !this.exists) throw error;
+        }
+    }
+}
+
+export const FileMode = { ReadOnly: 'r' };
+
+const folderAt = (place) => new Directory(pathToFileURL(place).href);
+
+export const Paths = {
+    document: folderAt(tablet.documents()),
+    cache: folderAt(tablet.caches()),
+    get availableDiskSpace() {
+        return tablet.freeBytes;
+    },
+};

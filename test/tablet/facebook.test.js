@@ -1,0 +1,200 @@
+// The real Graph client and sign-in, against a loopback server that answers as Facebook's
+// reference says.
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { inspect } from 'node:util';
+import { listen } from '../support/server';
+import { tablet } from './doubles/tablet';
+
+const mockBrowser = { visits: [], answer: null };
+
+jest.mock('expo-web-browser', () => ({
+    maybeCompleteAuthSession() {},
+    async openAuthSessionAsync(url) {
+        mockBrowser.visits.push(new URL(url));
+        return mockBrowser.answer(new URL(url).searchParams.get('state'));
+    },
+}));
+jest.mock('expo-secure-store', () => {
+    const items = new Map();
+    return {
+        getItemAsync: async (key) => items.get(key) ?? null,
+        setItemAsync: async (key, value) => void items.set(key, value),
+        deleteItemAsync: async (key) => void items.delete(key),
+    };
+});
+jest.mock('expo-constants', () => ({
+    ...jest.requireActual('expo-constants'),
+    __esModule: true,
+    default: { executionEnvironment: 'bare' },
+}));
+
+const redirect = (fragment) => ({ type: 'success', url: `fb1234://authorize/#${fragment}` });
+const image = (width, height) => ({ width, height, source: `${server.url}/cdn/${width}.jpg` });
+const json =
+    (body, status = 200) =>
+    (response) =>
+        response.writeHead(status).end(JSON.stringify(body));
+const graphError = (code) => json({ error: { message: 'No.', type: 'OAuthException', code } }, 400);
+const permission = (status) => json({ data: [{ permission: 'user_photos', status }] });
+
+// Serves lists one after another, by cursor.
+const paged =
+    (...lists) =>
+    (response, query) => {
+        const page = Number(query.get('after'));
+        const next = page + 1 < lists.length ? `${server.url}/unused` : undefined;
+        json({ data: lists[page], paging: { cursors: { after: String(page + 1) }, next } })(
+            response,
+        );
+    };
+
+let server;
+let routes;
+let requests;
+let source;
+let access;
+let scratchFiles;
+
+const listAlbums = () => access.whileSignedIn(source.listAlbums);
+
+beforeEach(async () => {
+    requests = [];
+    routes = { '/me/permissions': permission('granted'), '/me/albums': paged([]) };
+    server = await listen((request, response) => {
+        const { pathname, searchParams } = new URL(request.url, server.url);
+        requests.push({ url: request.url, authorization: request.headers.authorization });
+        routes[pathname](response, searchParams);
+    });
+    mockBrowser.visits = [];
+    mockBrowser.answer = (state) =>
+        redirect(`access_token=TOKEN${mockBrowser.visits.length}&state=${state}`);
+
+    process.env.EXPO_PUBLIC_FACEBOOK_APP_ID = '1234';
+    tablet.restart();
+    jest.resetModules();
+    require('../../src/api/graphClient').default.defaults.baseURL = server.url;
+    source = require('../../src/api/photoSource').default;
+    access = require('../../src/api/facebookAccess');
+    scratchFiles = require('../../src/device/scratchFiles').default;
+});
+afterEach(() => server.close());
+
+function shortenTimeout() {
+    const { defaults } = require('../../src/api/graphClient').default;
+    expect(defaults.timeout).toBe(15_000);
+    defaults.timeout = 500;
+}
+
+test('sign-in asks for user_photos alone, with no secret', async () => {
+    await listAlbums();
+    expect(Object.fromEntries(mockBrowser.visits[0].searchParams)).toEqual({
+        client_id: '1234',
+        scope: 'user_photos',
+        response_type: 'token',
+        redirect_uri: 'fb1234://authorize',
+        auth_type: 'rerequest',
+        state: expect.any(String),
+    });
+    expect(requests.map(({ authorization }) => authorization)).toEqual([
+        'Bearer TOKEN1',
+        'Bearer TOKEN1',
+    ]);
+});
+
+test.each([
+    ['cancelled', () => ({ type: 'cancel' })],
+    ['denied', (state) => redirect(`error=access_denied&state=${state}`)],
+    ['answered with another state', () => redirect('access_token=FORGED&state=other')],
+])('a sign-in that is %s keeps no token', async (_, answer) => {
+    mockBrowser.answer = answer;
+    await expect(listAlbums()).rejects.toMatchObject({ kind: 'signedOut' });
+    expect([await source.account.isSignedIn(), requests]).toEqual([false, []]);
+});
+
+test('albums come from every page, with or without a cover', async () => {
+    const trip = {
+        id: '1',
+        name: 'Trip',
+        count: 3,
+        cover_photo: { images: [image(2048, 1536), image(130, 97), image(720, 540)] },
+    };
+    routes['/me/albums'] = paged([trip], [], [{ id: '2', name: 'Bare' }]);
+    expect(await listAlbums()).toEqual([
+        { id: '1', name: 'Trip', count: 3, coverUrl: image(720).source },
+        { id: '2', name: 'Bare', count: null, coverUrl: null },
+    ]);
+});
+
+test('photos are paged past an empty page, each at its largest within 20 MP', async () => {
+    const photo = (id) => ({ id, images: [image(720, 540), image(6000, 4000), image(5000, 4000)] });
+    routes['/7/photos'] = paged([photo('a')], [], [photo('b')]);
+    const first = await source.listPhotos('7', null);
+    expect(first.items).toMatchObject([
+        { id: 'a', albumId: '7', width: 5000, height: 4000, url: image(5000).source },
+    ]);
+    expect(await source.listPhotos('7', first.cursor)).toMatchObject({
+        items: [{ id: 'b' }],
+        cursor: null,
+    });
+});
+
+test('error 190 goes back to sign-in and carries on', async () => {
+    routes['/me/albums'] = (response) =>
+        (mockBrowser.visits.length === 1 ? graphError(190) : json({ data: [] }))(response);
+    expect(await listAlbums()).toEqual([]);
+    expect(requests.at(-1).authorization).toBe('Bearer TOKEN2');
+});
+
+test.each([
+    ['error 10', '/me/albums', graphError(10)],
+    ['a declined permission', '/me/permissions', permission('declined')],
+])('after %s, Retry asks for the permission again', async (_, path, refusal) => {
+    const working = routes[path];
+    routes[path] = refusal;
+    await expect(listAlbums()).rejects.toMatchObject({ kind: 'declined' });
+    routes[path] = working;
+    await listAlbums();
+    expect(mockBrowser.visits).toHaveLength(2);
+});
+
+test('error 4 is a rate limit, and no error holds the token', async () => {
+    routes['/me/albums'] = graphError(4);
+    const error = await listAlbums().catch((caught) => caught);
+    expect(error.kind).toBe('rateLimited');
+    expect(inspect(error, { depth: null })).not.toContain('TOKEN');
+    expect(await source.account.isSignedIn()).toBe(true);
+});
+
+test('a stalled request counts as unreachable', async () => {
+    shortenTimeout();
+    routes['/me/albums'] = () => {};
+    await expect(source.listAlbums()).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+describe('a download', () => {
+    const photo = () => ({ url: image(960).source });
+    const begin = (response, then) =>
+        response.writeHead(200, { 'Content-Length': 8 }).write('half', then);
+
+    test('is written to its file, and is sent no token', async () => {
+        await listAlbums();
+        routes['/cdn/960.jpg'] = (response) => begin(response, () => response.end('done'));
+        const uri = scratchFiles.newUri();
+        await source.download(photo(), uri);
+        expect(fs.readFileSync(fileURLToPath(uri), 'utf8')).toBe('halfdone');
+        expect(requests.at(-1)).toEqual({ url: '/cdn/960.jpg', authorization: undefined });
+    });
+
+    test.each([
+        ['is cut short', (response) => begin(response, () => response.destroy())],
+        ['stalls', (response) => begin(response)],
+    ])('that %s leaves nothing', async (_, route) => {
+        shortenTimeout();
+        routes['/cdn/960.jpg'] = route;
+        await expect(source.download(photo(), scratchFiles.newUri())).rejects.toMatchObject({
+            kind: 'unreachable',
+        });
+        expect(fs.readdirSync(tablet.caches('scratch'))).toEqual([]);
+    });
+});

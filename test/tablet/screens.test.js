@@ -1,0 +1,148 @@
+import fs from 'node:fs';
+import { chroma, decode, digest, flat, greyOf, jpeg, RED } from '../support/pictures';
+import { tablet } from './doubles/tablet';
+import launchScreens from './support/launchScreens';
+
+const LEFT = { x: 30, y: 50 };
+const RIGHT = { x: 130, y: 50 };
+const close = (color) => color.map((level) => expect.closeTo(level, -0.7));
+const cacheFiles = () =>
+    fs.readdirSync(tablet.caches(), { recursive: true }).filter((name) => name.includes('.'));
+
+let app;
+
+async function pickAndPaint() {
+    await app.press('New from Library');
+    await app.press('Not now');
+    await app.layOutCanvas();
+    await app.touch(LEFT);
+}
+
+beforeEach(async () => {
+    tablet.chosenPhoto = { bytes: await jpeg(flat(160, 100)), fileName: 'IMG_1.JPG' };
+    app = await launchScreens();
+});
+afterEach(() => app.kill());
+
+test('pick, paint, reopen after a kill, undo, redo and Save', async () => {
+    await pickAndPaint();
+    expect(await app.colorsAt(LEFT, RIGHT)).toEqual([close(RED), close(greyOf(RED))]);
+
+    app.kill();
+    app = await launchScreens();
+    await app.press(/^Draft: IMG_1/);
+    await app.layOutCanvas();
+    await app.press('Undo');
+    expect(await app.colorsAt(LEFT)).toEqual([close(greyOf(RED))]);
+    await app.press('Redo');
+
+    await app.press('Save');
+    await app.press('Save to Photos');
+    await app.sees('Saved to Photos');
+    const saved = await decode(tablet.library[0]);
+    expect([LEFT, RIGHT].map(saved.at)).toEqual([close(RED), close(greyOf(RED))]);
+    expect(cacheFiles()).toEqual([]);
+});
+
+test('Back captures a thumbnail of the whole photo, and swipe-back is off', async () => {
+    await pickAndPaint();
+    const { descriptors } = app.screen.UNSAFE_root.find(
+        ({ props }) => props.descriptors && props.state,
+    ).props;
+    expect(
+        Object.values(descriptors).map(({ route, options }) => [
+            route.name,
+            options.gestureEnabled,
+        ]),
+    ).toContainEqual(['Editor', false]);
+
+    await app.press('Back');
+    await app.sees('IMG_1');
+    const [record] = [...tablet.values]
+        .filter(([key]) => key.startsWith('draft:'))
+        .map(([, text]) => JSON.parse(text));
+    const thumbnail = await decode(tablet.documents(record.thumbnailPath));
+    expect(thumbnail.at({ x: 110, y: 190 })).toEqual(close(RED));
+    expect(chroma(thumbnail.at({ x: 500, y: 190 }))).toBeLessThan(3);
+});
+
+test('the back button closes a panel first, and then the Editor', async () => {
+    await pickAndPaint();
+    await app.press('Brush');
+    expect(app.screen.getByLabelText('Tolerance')).toBeTruthy();
+    await app.pressBackButton();
+    expect(app.screen.queryByLabelText('Tolerance')).toBeNull();
+    expect(app.screen.getByLabelText('Photo canvas')).toBeTruthy();
+    await app.pressBackButton();
+    await app.sees('IMG_1');
+});
+
+test('no GPU work starts in the background, and Save finishes on return', async () => {
+    await pickAndPaint();
+    await app.press('Save');
+    await app.setAppState('background');
+    await app.press('Save to Photos');
+    await app.wait(1000);
+    expect(tablet.library).toEqual([]);
+    await app.setAppState('active');
+    await app.sees('Saved to Photos');
+});
+
+test('Share is anchored on its button, and hands over what Save makes', async () => {
+    await pickAndPaint();
+    await app.press('Share');
+    await app.press('Share…');
+    await app.sees('Share sheet closed');
+    await app.press('Save');
+    await app.press('Save to Photos');
+    await app.sees('Saved to Photos');
+    expect(tablet.shared[0].anchor).toEqual({ x: 700, y: 30, width: 60, height: 56 });
+    expect(digest(tablet.shared[0].bytes)).toBe(digest(tablet.library[0]));
+});
+
+test('a denied Save explains, offers Settings and keeps the draft', async () => {
+    await pickAndPaint();
+    tablet.mayAddPhotos = false;
+    await app.press('Save');
+    await app.press('Save to Photos');
+    await app.press('Open Settings');
+    expect(app.openSettings).toHaveBeenCalledTimes(1);
+    expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
+});
+
+test('a Save that fails says why and leaves no temporary file', async () => {
+    await pickAndPaint();
+    tablet.fateOfWrite = ({ isRemoval }) => (isRemoval ? 'done' : 'failed');
+    await app.press('Save');
+    await app.press('Save to Photos');
+    await app.sees(/not enough space|storage is full/);
+    expect([tablet.library, cacheFiles()]).toEqual([[], []]);
+});
+
+test('denied library access offers Settings', async () => {
+    tablet.mayReadPhotos = false;
+    await app.press('New from Library');
+    await app.press('Open Settings');
+    expect(app.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('under 100 MB free, no draft is made', async () => {
+    tablet.freeBytes = 99_000_000;
+    await app.press('New from Library');
+    await app.sees('Not enough storage');
+    expect([fs.readdirSync(tablet.documents()), cacheFiles()]).toEqual([[], []]);
+});
+
+test('an AVIF picked just before the app was destroyed opens through the system decoder', async () => {
+    app.kill();
+    tablet.parkedPhoto = {
+        bytes: await flat(160, 100).avif({ lossless: true }).toBuffer(),
+        fileName: null,
+    };
+    app = await launchScreens();
+    await app.press('Not now');
+    await app.layOutCanvas();
+    await app.touch(LEFT);
+    expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
+    expect(cacheFiles()).toEqual([]);
+});

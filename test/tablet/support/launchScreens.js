@@ -1,0 +1,100 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { decode } from '../../support/pictures';
+import { tablet } from '../doubles/tablet';
+
+const CANVAS = { width: 160, height: 100 };
+const TOUCH_EVENTS = { down: 1, up: 3 };
+
+// The testing library is loaded anew inside tests, where it cannot add hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+// The app carries on by itself between a test's steps.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+// Stands in for an `addEventListener`, and gives the listeners.
+function collectListeners(target) {
+    const listeners = new Set();
+    target.addEventListener = (_, listener) => {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+    };
+    return listeners;
+}
+
+// Starts the whole app in a new process.
+export default async function launchScreens() {
+    tablet.restart();
+    jest.resetModules();
+    const {
+        AppState,
+        BackHandler,
+        DeviceEventEmitter,
+        Linking,
+        PixelRatio,
+        View,
+    } = require('react-native');
+    const { getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+    const testing = require('@testing-library/react-native');
+    const { act, fireEvent, waitFor } = testing;
+
+    AppState.currentState = 'active';
+    const stateListeners = collectListeners(AppState);
+    const backListeners = collectListeners(BackHandler);
+    View.prototype.measureInWindow = function (report) {
+        if (this.props.accessibilityLabel === 'Share') report(700, 30, 60, 56);
+    };
+
+    testing.configure({ asyncUtilTimeout: 20_000 });
+    const screen = testing.render(require('react').createElement(require('../../../App').default));
+    const wait = (ms) => act(() => sleep(ms));
+    const settled = () =>
+        waitFor(() => expect(screen.getByLabelText('Photo canvas').props['aria-busy']).toBe(false));
+    await screen.findByText('Lonehue', { includeHiddenElements: true });
+    await waitFor(() => expect(screen.queryByText('Loading drafts…')).toBeNull());
+
+    return {
+        screen,
+        wait,
+        openSettings: Linking.openSettings,
+        sees: (text) => screen.findByText(text),
+        async press(name) {
+            fireEvent.press(await screen.findByRole('button', { name }));
+            await wait(0);
+        },
+        pressBackButton: () =>
+            act(async () => [...backListeners].reverse().some((listener) => listener())),
+        setAppState: (state) =>
+            act(async () => {
+                AppState.currentState = state;
+                stateListeners.forEach((listener) => listener(state));
+            }),
+        async layOutCanvas() {
+            fireEvent(await screen.findByLabelText('Photo canvas'), 'layout', {
+                nativeEvent: { layout: CANVAS },
+            });
+            await settled();
+        },
+        async touch(point) {
+            const { handlerTag } = getByGestureTestId('canvas-touches');
+            for (const eventType of [TOUCH_EVENTS.down, TOUCH_EVENTS.up]) {
+                const event = { handlerTag, eventType, changedTouches: [{ id: 0, ...point }] };
+                await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+                await wait(50);
+            }
+            await settled();
+        },
+        async colorsAt(...points) {
+            await settled();
+            await wait(50);
+            const { ImageFormat, mountedViews } = require('@shopify/react-native-skia');
+            const view = mountedViews.find(({ props }) => props.style.width === CANVAS.width);
+            const { at } = await decode(view.encode(ImageFormat.PNG));
+            return points.map(({ x, y }) =>
+                at({ x: x * PixelRatio.get(), y: y * PixelRatio.get() }),
+            );
+        },
+        kill() {
+            tablet.kill();
+            screen.unmount();
+        },
+    };
+}
