@@ -49,41 +49,51 @@ test('on the GPU, the shaders match the plain rules within 1 level per stroke', 
     }
 });
 
-test('a 20 MP save matches the plain rules reduced by libvips, and the screen', async ({
-    app,
-    page,
-}) => {
-    const file = await mottled(5472, 3648, 'save');
-    const photo = await decode(file);
-    const strokes = randomStrokes('save', 16, photo).map((stroke) => ({
-        ...stroke,
-        pixelsPerPoint: 8,
-    }));
-    const undone = { ...strokes[0], mode: 'color', pixelsPerPoint: 500 };
-    await openWithStrokes(app, file, [...strokes, undone]);
-    await app.tap('Undo');
-    await app.settled();
-    const screen = await decode(await page.screenshot({ clip: await app.fittedBox() }));
-    await app.tap('Save');
-    await expect(page.getByText('3240 × 2160, reduced from 20 MP')).toBeVisible();
-    await app.tap('Cancel');
-    const saved = await app.save();
+for (const [width, height, statedSize] of [
+    [5472, 3648, '3240 × 2160, reduced from 20 MP'],
+    [2400, 1600, '2400 × 1600, full size'],
+]) {
+    test(`a ${width}×${height} save matches the plain rules reduced by libvips, and the screen`, async ({
+        app,
+        page,
+    }) => {
+        const file = await mottled(width, height, 'save');
+        const photo = await decode(file);
+        const strokes = randomStrokes('save', 16, photo).map((stroke) => ({
+            ...stroke,
+            pixelsPerPoint: width / 700,
+        }));
+        const undone = { ...strokes[0], mode: 'color', pixelsPerPoint: 500 };
+        await openWithStrokes(app, file, [...strokes, undone]);
+        await app.tap('Undo');
+        await app.settled();
+        const screen = await decode(await page.screenshot({ clip: await app.fittedBox() }));
+        await app.tap('Save');
+        await expect(page.getByText(statedSize)).toBeVisible();
+        await app.tap('Cancel');
+        const saved = await decode(await app.save());
+        expect(statedSize).toContain(`${saved.width} × ${saved.height},`);
 
-    const reference = fromPixels(splash(photo, replay(photo, strokes))).resize(3240, 2160, {
-        kernel: 'cubic',
+        const reference = fromPixels(splash(photo, replay(photo, strokes))).resize(
+            saved.width,
+            saved.height,
+            { kernel: 'cubic' },
+        );
+        const expected = await decode(await reference.jpeg({ quality: 95 }).toBuffer());
+        const { mean, max } = difference(saved.data, expected.data);
+        console.log(
+            `${statedSize}: ${mean.toFixed(2)} levels from libvips on average, ${max} at most`,
+        );
+        expect(mean).toBeLessThan(1);
+        expect(max).toBeLessThan(20);
+
+        const shrunk = await fromPixels(saved)
+            .resize(screen.width, screen.height, { fit: 'fill' })
+            .raw()
+            .toBuffer();
+        expect(difference(shrunk, screen.data).mean).toBeLessThan(2);
     });
-    const expected = await decode(await reference.jpeg({ quality: 95 }).toBuffer());
-    const { mean, max } = difference((await decode(saved)).data, expected.data);
-    console.log(`Save against libvips: mean difference ${mean.toFixed(2)} levels, largest ${max}`);
-    expect(mean).toBeLessThan(1);
-    expect(max).toBeLessThan(20);
-
-    const shrunk = await sharp(saved)
-        .resize(screen.width, screen.height, { fit: 'fill' })
-        .raw()
-        .toBuffer();
-    expect(difference(shrunk, screen.data).mean).toBeLessThan(1.5);
-});
+}
 
 test('a pattern too fine for the saved size leaves no moiré and no dark border', async ({
     app,

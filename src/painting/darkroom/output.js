@@ -11,17 +11,25 @@ function renderBlock(graphics, { image, rect }, mask, piece, reduction) {
     return disposing((own) => {
         const nearest = (source) => own(graphics.sample(source, SAMPLING.nearest));
         const maskImage = own(graphics.makeImage(maskBytes(mask, rect), rect, PIXELS.alpha));
-        let shader = own(graphics.shader('splash', [0, 0], [nearest(image), nearest(maskImage)]));
-        if (reduction.x > 1 || reduction.y > 1) {
-            const narrowed = { width: piece.width, height: rect.height };
-            const across = [1, 0, piece.x * reduction.x - rect.x, reduction.x];
-            const down = [0, 1, piece.y * reduction.y - rect.y, reduction.y];
-            graphics.fill(own(graphics.shader('cubic', across, [shader])), boundsOf(narrowed));
-            shader = own(
-                graphics.shader('cubic', down, [nearest(own(graphics.snapshot(narrowed)))]),
+        const colored = own(
+            graphics.shader('splash', [0, 0], [nearest(image), nearest(maskImage)]),
+        );
+        const left = piece.x * reduction.x - rect.x;
+        const top = piece.y * reduction.y - rect.y;
+        if (reduction.x === 1 && reduction.y === 1) {
+            graphics.fill(colored, { ...piece, x: left, y: top });
+        } else {
+            const narrowed = boundsOf({ width: piece.width, height: rect.height });
+            graphics.fill(
+                own(graphics.shader('cubic', [1, 0, left, reduction.x], [colored])),
+                narrowed,
+            );
+            const halfway = nearest(own(graphics.snapshot(narrowed)));
+            graphics.fill(
+                own(graphics.shader('cubic', [0, 1, top, reduction.y], [halfway])),
+                boundsOf(piece),
             );
         }
-        graphics.fill(shader, boundsOf(piece));
         return graphics.read(piece);
     });
 }

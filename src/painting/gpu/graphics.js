@@ -78,11 +78,11 @@ export function createGraphics(Skia) {
             effects[name] = effects[name] ?? required(Skia.RuntimeEffect.Make(SHADERS[name]));
             return effects[name].makeShaderWithChildren(uniforms, children);
         },
-        // Fills `rect`, in the shader's own coordinates, moved down the surface by `shiftY`.
-        fill(shader, rect, shiftY = 0) {
+        // Draws `rect` of a shader at the surface's left edge, from `row` down.
+        fill(shader, rect, row = 0) {
             disposing((own) => {
                 canvas.save();
-                canvas.translate(0, shiftY);
+                canvas.translate(-rect.x, row - rect.y);
                 canvas.drawRect(rect, own(paintWith(shader)));
                 canvas.restore();
             });

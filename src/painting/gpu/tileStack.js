@@ -17,7 +17,7 @@ export function renderTileRows(graphics, jobs) {
                 // One column more than is needed, for a filter to read at the mask's edge.
                 const columns = Math.min(PACKED_TILE.width, Math.ceil(width / 4) + 1);
                 const rows = { x: 0, y: top, width: columns, height: count };
-                graphics.fill(own(makeShader(own)), rows, height - top);
+                graphics.fill(own(makeShader(own)), rows, height);
                 height += count;
                 return height - count;
             });
