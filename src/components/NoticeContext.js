@@ -34,8 +34,12 @@ export function NoticeProvider({ children }) {
     }, []);
 
     function answer(isConfirmed) {
-        questions[0].resolve(isConfirmed);
-        setQuestions((all) => all.filter((question) => question !== questions[0]));
+        // One answer serves for every time that the same thing was asked.
+        const answered = questions.filter(
+            ({ dialog }) => dialog.title === questions[0].dialog.title,
+        );
+        answered.forEach(({ resolve }) => resolve(isConfirmed));
+        setQuestions((all) => all.filter((question) => !answered.includes(question)));
     }
 
     return (

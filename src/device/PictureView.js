@@ -1,5 +1,16 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
+
+const { SkiaViewApi } = globalThis;
+
+// What the `picture` prop does, but on the thread that draws: from any other, a picture that is
+// set during a draw is not shown. The view keeps its own reference.
+function showPicture(nativeId, picture) {
+    'worklet';
+    SkiaViewApi.setJsiProperty(nativeId, 'picture', picture);
+    picture.dispose();
+}
 
 // Shows Skia pictures without a React render. `ref.requestDraw(record)` draws, at most once a
 // frame, the picture that `record` returns, and disposes of it.
@@ -15,14 +26,7 @@ export default function PictureView({ ref, size }) {
                 latest.current = record;
                 frame.current ??= requestAnimationFrame(() => {
                     frame.current = null;
-                    const picture = latest.current();
-                    // What the `picture` prop does. The view keeps its own reference.
-                    globalThis.SkiaViewApi.setJsiProperty(
-                        view.current.nativeId,
-                        'picture',
-                        picture,
-                    );
-                    picture.dispose();
+                    scheduleOnUI(showPicture, view.current.nativeId, latest.current());
                 });
             },
         }),

@@ -14,9 +14,10 @@ const FRAMES_TO_SHOW = 3;
 export default function ThumbnailCamera({ ref, pixels, quality }) {
     const frame = useRef(null);
     const view = useRef(null);
+    // In whole points: on iOS Skia leaves a fraction of one blank.
     const size = {
-        width: pixels.width / PixelRatio.get(),
-        height: pixels.height / PixelRatio.get(),
+        width: Math.ceil(pixels.width / PixelRatio.get()),
+        height: Math.ceil(pixels.height / PixelRatio.get()),
     };
 
     useImperativeHandle(ref, () => ({

@@ -8,7 +8,7 @@ export default function ThumbnailCamera({ ref, pixels, quality }) {
     useImperativeHandle(ref, () => ({
         async capture(draw) {
             const graphics = pixelEngine.graphics();
-            draw(graphics.canvas, pixels);
+            draw(graphics.canvas(), pixels);
             return graphics.encode(
                 graphics.read(pixels),
                 pixels,

@@ -1,7 +1,5 @@
-import { wrap } from 'comlink';
+import workerFunction from './browser/workerFunction';
 
-const callWorker = wrap(new Worker(new URL('./browser/darkroomWorker', window.location.href)));
-
-export default function runInBackground(job, args) {
-    return callWorker(job, args);
-}
+export default workerFunction(
+    new Worker(new URL('./browser/darkroomWorker', window.location.href)),
+);

@@ -4,10 +4,22 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 // the manifest is saved. Padded, every value has its own file and is replaced atomically.
 const OWN_FILE_LENGTH = 1025;
 
+// Once saving that manifest has failed, iOS tries again only when a short value changes it.
+const MANIFEST_NUDGE = ['writeFailed', 'true'];
+let hasFailed = false;
+
 export default {
     // Null for a missing key. Rejects if the stored text is not JSON.
     read: async (key) => JSON.parse(await AsyncStorage.getItem(key)),
-    write: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value).padEnd(OWN_FILE_LENGTH)),
+    async write(key, value) {
+        const entry = [key, JSON.stringify(value).padEnd(OWN_FILE_LENGTH)];
+        try {
+            await AsyncStorage.multiSet(hasFailed ? [entry, MANIFEST_NUDGE] : [entry]);
+        } catch (error) {
+            hasFailed = true;
+            throw error;
+        }
+    },
     async remove(keys) {
         if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },

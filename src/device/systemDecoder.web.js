@@ -1,24 +1,10 @@
-import { wrap } from 'comlink';
-import Problem from '../utilities/Problem';
 import bitmapToPng from './browser/bitmapToPng';
+import workerFunction from './browser/workerFunction';
 
 // A worker of its own, so that the library loads only now and its memory goes afterwards.
-async function decodeHeic(bytes, profile) {
+function decodeHeic(bytes, profile) {
     const worker = new Worker(new URL('./browser/heicWorker', window.location.href));
-    try {
-        return await new Promise((resolve, reject) => {
-            worker.onerror = () =>
-                reject(
-                    new Problem(
-                        'HEIC support could not be loaded',
-                        'Check your connection and try again.',
-                    ),
-                );
-            wrap(worker)(bytes, profile).then(resolve, reject);
-        });
-    } finally {
-        worker.terminate();
-    }
+    return workerFunction(worker)(bytes, profile).finally(() => worker.terminate());
 }
 
 export default function decodeToPng({ bytes, header }) {

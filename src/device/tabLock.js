@@ -1,4 +1,4 @@
 // A tablet runs one copy of the app, so the lock is always free.
 export default async function lockAcrossTabs() {
-    return () => {};
+    return async () => {};
 }

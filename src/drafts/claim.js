@@ -8,15 +8,14 @@ const turn = new Mutex();
 // Takes sole charge of a draft, and resolves to the function that gives it up.
 export async function claimDraft(id) {
     const endTurn = await turn.acquire();
-    const unlock = await lockAcrossTabs(id);
-    if (!unlock) {
+    try {
+        const unlock = await lockAcrossTabs(id);
+        if (!unlock) throw openElsewhere();
+        return () => unlock().finally(endTurn);
+    } catch (error) {
         endTurn();
-        throw openElsewhere();
+        throw error;
     }
-    return async () => {
-        await unlock();
-        endTurn();
-    };
 }
 
 export async function withClaim(id, work) {

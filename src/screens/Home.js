@@ -13,10 +13,12 @@ import { common } from '../styles/theme';
 
 export default function HomeScreen({ navigation }) {
     const { drafts, hasFailed, refresh } = useDrafts();
-    const openEditor = useCallback(
-        (draftId) => navigation.navigate('Editor', { draftId }),
+    // Only the first of two quick taps leaves Home: one photo can be open at a time.
+    const goTo = useCallback(
+        (screen, params) => navigation.isFocused() && navigation.navigate(screen, params),
         [navigation],
     );
+    const openEditor = useCallback((draftId) => goTo('Editor', { draftId }), [goTo]);
     const { isImporting, startImport } = useLibraryImport(openEditor);
     const openMenu = useDraftMenu(refresh);
 
@@ -60,12 +62,12 @@ export default function HomeScreen({ navigation }) {
                     {
                         label: 'New from Facebook',
                         icon: 'facebook',
-                        onPress: () => navigation.navigate('FacebookAlbums'),
+                        onPress: () => goTo('FacebookAlbums'),
                     },
                     {
                         label: 'Tutorial',
                         icon: 'school',
-                        onPress: () => navigation.navigate('Tutorial'),
+                        onPress: () => goTo('Tutorial'),
                     },
                 ]}
             />

@@ -1,6 +1,6 @@
 import { seedCopies } from '../support/seed.js';
 import Lonehue from '../support/Lonehue.js';
-import { RED, SCENE, sceneJpeg } from '../support/pictures.js';
+import { decode, RED, SCENE, sceneJpeg } from '../support/pictures.js';
 import { fillDisk } from '../support/browserStorage.js';
 import { expect, test } from './fixtures.js';
 
@@ -79,6 +79,22 @@ test('Home holds 500 drafts, showing only those near the screen', async ({ app, 
         expect(await page.getByText('Copy 499').isVisible()).toBe(true);
     }).toPass({ intervals: [50] });
     await expect.poll(() => app.tiles.count()).toBeLessThan(150);
+});
+
+test('a lost GPU is reported, and neither spoils nor loses the stroke', async ({ app, page }) => {
+    await page.workers()[0].evaluate(() => {
+        const gl = WebGL2RenderingContext.prototype;
+        const { readPixels } = gl;
+        gl.readPixels = function () {
+            gl.readPixels = readPixels;
+            this.getExtension('WEBGL_lose_context').loseContext();
+        };
+    });
+    await app.paint(SCENE.car);
+    await expect(page.getByText('The graphics were interrupted')).toBeVisible();
+    await app.tap('OK');
+    await app.tap('Redo');
+    expect((await decode(await app.save())).at(SCENE.car)).toBeColor(RED);
 });
 
 test('an unexpected error offers a way back to Home, with the drafts intact', async ({

@@ -61,6 +61,30 @@ for (const [kind, make] of Object.entries(CONVERTED)) {
     });
 }
 
+const withSegment = (file, hex) =>
+    Buffer.concat([
+        file.subarray(0, 2),
+        Buffer.from(hex.replace(/\s/g, ''), 'hex'),
+        file.subarray(2),
+    ]);
+
+test('a camera’s Adobe RGB, marked only in Exif, is converted', async ({ app }) => {
+    // The Exif header, then three directories: the first, Exif (uncalibrated color), and R03.
+    const exif = `ffe1 0052 457869660000 4d4d002a00000008
+        0001 8769 0004 00000001 0000001a 00000000
+        0002 a001 0003 00000001 ffff0000 a005 0004 00000001 00000038 00000000
+        0001 0001 0002 00000004 52303300 00000000`;
+    await app.importPhoto(withSegment(await jpeg(flat(64, 64, [156, 28, 52])), exif));
+    expect((await decode(await storedOriginal(app))).at({ x: 9, y: 9 })).toBeColor([183, 21, 49]);
+});
+
+test('a JPEG with an empty Exif block opens', async ({ app }) => {
+    await app.importPhoto(
+        withSegment(await sceneJpeg(), 'ffe1 0010 457869660000 4d4d002a00000008'),
+    );
+    expect(app.photo).toMatchObject({ width: 1200, height: 800 });
+});
+
 test('HEIC opens, and its library is loaded only then', async ({ app, page }) => {
     const workers = [];
     page.on('worker', (worker) => workers.push(worker.url()));

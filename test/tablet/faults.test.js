@@ -45,7 +45,7 @@ const OPERATIONS = {
 
 // All that a user can see of the drafts after a restart, and the shape of what is stored.
 async function stateAfterRestart() {
-    tablet.fateOfWrite = () => 'done';
+    tablet.makeRoom();
     const app = startApp();
     const drafts = [];
     for (const { id } of await app.list()) {
@@ -61,7 +61,7 @@ async function stateAfterRestart() {
     }
     return {
         drafts,
-        keys: tablet.values.size,
+        keys: [...tablet.values.keys()].filter((key) => key.includes(':')).length,
         folders: fs.readdirSync(tablet.documents('drafts')).length,
     };
 }

@@ -102,6 +102,17 @@ test('an Undo into a damaged page is reported and taken back', async () => {
     expect(editor.position().cursor).toBe(45);
 });
 
+test('a Redo into a damaged page is taken back too', async () => {
+    const first = await reopen(id);
+    first.step(-25);
+    await first.leave();
+    tablet.values.set(`strokes:${id}:1`, 'not JSON');
+    const editor = await reopen(id);
+    editor.step(1);
+    await editor.settled();
+    expect([editor.position().cursor, editor.faults.length]).toEqual([20, 1]);
+});
+
 test.each([null, '{"version":1,"ids":[]}', 'not JSON'])(
     'an index of %s is rebuilt',
     async (index) => {
@@ -156,17 +167,32 @@ test.each([
 
 test('on a full disk the work is kept, and is stored by itself once there is room', async () => {
     const editor = await reopen(id);
-    tablet.fateOfWrite = ({ isRemoval }) => (isRemoval ? 'done' : 'failed');
+    tablet.fillDisk();
     editor.step(-30);
     [wash, ...strokes.slice(0, 9)].forEach(editor.paint);
     const unsaved = digest(await editor.mask());
     expect(await editor.journal.flush()).toBe(false);
 
-    tablet.fateOfWrite = () => 'done';
+    tablet.makeRoom();
     await until(editor.journal.status, ({ isFailing }) => !isFailing);
     const reopened = await reopen(id);
     expect(reopened.position()).toEqual({ cursor: 25, strokeCount: 25 });
     expect(digest(await reopened.mask())).toBe(unsaved);
+});
+
+test('a draft left unsaved on a full disk, and reopened once there is room, survives a restart', async () => {
+    const app = startApp();
+    const editor = await app.open(id);
+    await editor.settled();
+    tablet.fillDisk();
+    editor.paint(wash);
+    await editor.leave();
+
+    tablet.makeRoom();
+    const reopened = await app.open(id);
+    const shown = digest(await reopened.mask());
+    await reopened.leave();
+    expect(digest(await (await reopen(id)).mask())).toBe(shown);
 });
 
 test('listing drafts reads no strokes and no files', async () => {

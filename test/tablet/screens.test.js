@@ -112,7 +112,7 @@ test('a denied Save explains, offers Settings and keeps the draft', async () => 
 
 test('a Save that fails says why and leaves no temporary file', async () => {
     await pickAndPaint();
-    tablet.fateOfWrite = ({ isRemoval }) => (isRemoval ? 'done' : 'failed');
+    tablet.fillDisk();
     await app.press('Save');
     await app.press('Save to Photos');
     await app.sees(/not enough space|storage is full/);

@@ -20,7 +20,6 @@ const PIXEL_RATIO = PixelRatio.get();
 function touchGesture(touches) {
     return Gesture.Pan()
         .withTestId('canvas-touches')
-        .minDistance(0)
         .runOnJS(true)
         .onTouchesDown((event) => touches.down(event.changedTouches, performance.now()))
         .onTouchesMove((event) => touches.move(event.changedTouches, performance.now()))

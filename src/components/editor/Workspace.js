@@ -25,7 +25,10 @@ export default function Workspace({ session, title, marks, banner, footer, onBac
                 onExport={() => setPanel('export')}
                 onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
             />
-            <SafeAreaView edges={['bottom', 'left', 'right']} style={common.fill}>
+            <SafeAreaView
+                edges={['bottom', 'left', 'right']}
+                style={[common.fill, panel && styles.untouchable]}
+            >
                 <PhotoCanvas session={session} markedPath={marks?.path} />
                 <View style={styles.banner}>{banner}</View>
                 {footer}
@@ -46,6 +49,8 @@ export default function Workspace({ session, title, marks, banner, footer, onBac
 }
 
 const styles = StyleSheet.create({
+    // On Android a gesture passes through an overlay that has no background.
+    untouchable: { pointerEvents: 'none' },
     // Over the canvas, since resizing it would cut the stroke short. Touches pass through.
     banner: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
 });

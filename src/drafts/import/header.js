@@ -6,25 +6,25 @@ const HEIC_TYPES = ['heic', 'heix', 'hevc', 'hevx', 'heif', 'mif1', 'msf1'];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 const JPEG_END = [0xff, 0xd9];
 
-// Null where the library does not know the format, or was given too little of the file.
-export function readSize(bytes) {
+// Small stand-ins for sRGB go by the last two. Some phones name P3 "sRGB EOTF with DCI-P3 Color Gamut".
+const SRGB_PROFILE = /^(?!.*(P3|gamut|linear|g10)).*sRGB|^c2$|^uRGB$/i;
+const TAG_OPTIONS = { expanded: true, includeOffsets: true, excludeTags: { xmp: true } };
+
+// Both libraries throw at a format that they do not know, or too little of a file.
+function orNull(read) {
     try {
-        return imageSize(bytes);
+        return read();
     } catch {
         return null;
     }
 }
 
-function readTags(bytes) {
-    try {
-        return loadTags(bytes, {
-            expanded: true,
-            includeOffsets: true,
-            excludeTags: { xmp: true },
-        });
-    } catch {
-        return {};
-    }
+export const readSize = (bytes) => orNull(() => imageSize(bytes));
+
+// image-size gives up on a JPEG with fill bytes or unusual Exif.
+function jpegSize({ file }) {
+    if (file?.FileType?.value !== 'jpeg' || !file['Image Width']) return null;
+    return { type: 'jpg', width: file['Image Width'].value, height: file['Image Height'].value };
 }
 
 // Searched from the back, where a whole file has it.
@@ -48,13 +48,19 @@ function isWholeJpeg(bytes, tags) {
 
 // What a file says of itself, without decoding it.
 export function readHeader(bytes) {
-    const size = readSize(bytes);
+    const tags = orNull(() => loadTags(bytes, TAG_OPTIONS)) ?? {};
+    const size = readSize(bytes) ?? jpegSize(tags);
     const type = size?.type;
-    const tags = readTags(bytes);
+    // Cameras mark Adobe RGB in Exif alone, which decoders do not read.
+    const isBareAdobeRgb =
+        !tags.icc &&
+        tags.exif?.InteroperabilityIndex?.description === 'R03' &&
+        tags.exif.ColorSpace?.value !== 1;
     const profile = tags.icc ? (tags.icc['ICC Description']?.description ?? 'unnamed') : 'sRGB';
     return {
         size,
         profile,
+        isBareAdobeRgb,
         isHeic: HEIC_TYPES.includes(type),
         suitsSkia: SKIA_TYPES.includes(type),
         isCutOff:
@@ -63,7 +69,7 @@ export function readHeader(bytes) {
             type === 'jpg' &&
             (tags.exif?.Orientation?.value ?? 1) === 1 &&
             [1, 3].includes(tags.file?.['Color Components']?.value) &&
-            // Some phones name Display P3 "sRGB EOTF with DCI-P3 Color Gamut".
-            /^sRGB( IEC ?61966-2[.-]1| built-in)?$/i.test(profile),
+            !isBareAdobeRgb &&
+            SRGB_PROFILE.test(profile),
     };
 }

@@ -27,7 +27,7 @@ async function toOriginal(uri) {
         const size = await darkroom.measure(bytes);
         return size && { jpeg: bytes, ...size };
     }
-    if (header.suitsSkia) return darkroom.convert(bytes);
+    if (header.suitsSkia) return darkroom.convert(bytes, header.isBareAdobeRgb);
 
     const png = await decodeToPng({ uri, bytes, header });
     // A raw file's header may describe only its preview.

@@ -58,7 +58,10 @@ export async function openDraftJournal(storedRecord) {
         );
     }
 
-    if (unrecorded) queueUpdate(unrecorded);
+    if (unrecorded) {
+        queue.push(() => pages.rewritePageOf(unrecorded.cursor));
+        queueUpdate(unrecorded);
+    }
     if (record.historyLost) queueUpdate({ historyLost: false });
     queue.attempt(removeAbandoned);
     queue.attempt(async () => (await readLabel(record.id)).id === record.id || writeLabel(record));

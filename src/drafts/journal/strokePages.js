@@ -77,6 +77,11 @@ export function openStrokePages(draftId) {
             return { revision: contents.revision, strokeCount: cursor + 1, cursor: cursor + 1 };
         },
 
+        // iOS answers from memory with a value that it failed to store, so reading is no proof.
+        async rewritePageOf(seq) {
+            await keyValue.write(pageKey(pageOf(seq)), await readPage(pageOf(seq)));
+        },
+
         // Only the last page and the one after the cursor can have abandoned parts.
         async removeAbandoned({ cursor, strokeCount }) {
             const suspects = [pageOf(strokeCount), pageOf(cursor + 1)];

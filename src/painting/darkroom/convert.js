@@ -11,7 +11,7 @@ import { disposing, required } from '../gpu/graphics';
 const PIECE = 2048;
 
 // Any picture that Skia reads, as an upright sRGB JPEG on white. Null if Skia cannot read it.
-export function toSrgbJpeg(graphics, raster, file) {
+export function toSrgbJpeg(graphics, raster, file, isBareAdobeRgb) {
     return disposing((own) => {
         const image = own(raster.decode(file));
         if (!image) return null;
@@ -30,10 +30,13 @@ export function toSrgbJpeg(graphics, raster, file) {
                     graphics.record(local, (target) => target.drawImage(image, -piece.x, -piece.y)),
                 );
                 const paint = ownPiece(Skia.Paint());
+                const shader = ownPiece(
+                    picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest),
+                );
                 paint.setShader(
-                    ownPiece(
-                        picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest),
-                    ),
+                    isBareAdobeRgb
+                        ? ownPiece(graphics.shader('fromAdobeRgb', [], [shader]))
+                        : shader,
                 );
                 canvas.save();
                 canvas.translate(piece.x, piece.y);

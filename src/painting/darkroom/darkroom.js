@@ -50,7 +50,7 @@ export function createDarkroom(Skia, raster) {
                 const image = own(raster.decode(file));
                 return image && { width: image.width(), height: image.height() };
             }),
-        convert: (file) => toSrgbJpeg(graphics, raster, file),
+        convert: (file, isBareAdobeRgb) => toSrgbJpeg(graphics, raster, file, isBareAdobeRgb),
 
         openPhoto: (file) =>
             disposing((own) => {

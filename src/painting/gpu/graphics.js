@@ -48,9 +48,36 @@ export function required(result) {
 
 // One for each thread's whole life: in a browser, every offscreen surface holds a WebGL context.
 export function createGraphics(Skia) {
-    const surface = required(Skia.Surface.MakeOffscreen(SURFACE_SIZE.width, SURFACE_SIZE.height));
-    const canvas = surface.getCanvas();
     const effects = {};
+    let surface = null;
+    let canvas = null;
+    let stamp = 0;
+
+    function openSurface() {
+        surface = required(Skia.Surface.MakeOffscreen(SURFACE_SIZE.width, SURFACE_SIZE.height + 1));
+        canvas = surface.getCanvas();
+    }
+
+    // A GPU that was lost or refused the work gives stale bytes without complaint, and a mask
+    // made of them would be stored. So a new stamp is drawn under the pixels, and must come back.
+    function read({ width, height }) {
+        stamp = (stamp % 255) + 1;
+        disposing((own) => {
+            const paint = own(Skia.Paint());
+            paint.setAntiAlias(false);
+            paint.setColor(Skia.Color(`rgb(${stamp}, ${255 - stamp}, 0)`));
+            canvas.drawRect({ x: 0, y: height, width: 1, height: 1 }, paint);
+        });
+        const bytes = canvas.readPixels(
+            0,
+            0,
+            imageInfo({ width, height: height + 1 }, PIXELS.rgba),
+        );
+        const end = width * height * 4;
+        if (bytes?.[end] === stamp && bytes[end + 1] === 255 - stamp) return bytes.subarray(0, end);
+        openSurface();
+        throw new Error('The graphics were interrupted. Go back and open the draft again.');
+    }
 
     function paintWith(shader) {
         const paint = Skia.Paint();
@@ -67,9 +94,11 @@ export function createGraphics(Skia) {
             return required(Skia.Image.MakeImage(imageInfo(size, pixels), data, rowBytes));
         });
 
+    openSurface();
+
     return {
         Skia,
-        canvas,
+        canvas: () => canvas,
         paintWith,
         makeImage,
         sample: (image, { filter, mipmap }) =>
@@ -87,7 +116,7 @@ export function createGraphics(Skia) {
                 canvas.restore();
             });
         },
-        read: (size) => required(canvas.readPixels(0, 0, imageInfo(size, PIXELS.rgba))),
+        read,
         snapshot: ({ width, height }) => surface.makeImageSnapshot({ x: 0, y: 0, width, height }),
         record: (rect, draw) =>
             disposing((own) => {

@@ -16,9 +16,9 @@ export function createCacheKeeper({ journal, replay, display }) {
 
     async function storeMasks(cursor, checkpoint) {
         if (!replay.holds(cursor)) return;
-        await replay.storeMask(cursor).catch(() => {});
+        await replay.storeMask(cursor);
         checkpoint();
-        await replay.storeSnapshot().catch(() => {});
+        await replay.storeSnapshot();
     }
 
     return {

@@ -15,7 +15,11 @@ export function createCanvasInput({ photo, display, darkroom }, session) {
     const viewRested = debounce(session.resume, VIEW_REST_MS);
 
     function sketch() {
-        if (live) display.plates().forEach((plate) => plate.sketch(live.stroke));
+        try {
+            if (live) display.plates().forEach((plate) => plate.sketch(live.stroke));
+        } catch {
+            // The stroke is still recorded, and shows once the darkroom has applied it.
+        }
     }
 
     function redraw() {

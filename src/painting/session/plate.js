@@ -63,7 +63,7 @@ export function createPlate(graphics, frame, pixels) {
             sketch.mask = withTiles(sketch.mask, changes);
             sketch.pointCount = stroke.points.length;
         },
-        keepSketch: (position) => shelf.put(position, sketch.mask, position),
+        keepSketch: (position) => shelf.put(position, sketch?.mask ?? shown, position),
         dropSketch() {
             sketch = null;
         },

@@ -12,15 +12,19 @@ export function createReplay(darkroom, journal) {
 
     async function store(kind, position) {
         const startedOn = branch;
-        if (await journal.hasMask(kind, position)) return;
-        const file = await darkroom.encodeMask(position);
-        if (branch === startedOn) await journal.keepMask(kind, position, file);
+        try {
+            if (await journal.hasMask(kind, position)) return;
+            const file = await darkroom.encodeMask(position);
+            if (branch === startedOn) await journal.keepMask(kind, position, file);
+        } catch {
+            // It is only a cache, and must not stand in the way of painting or Save.
+        }
     }
 
     async function storeSnapshot() {
         const position = snapshotDue;
-        if (held.includes(position)) await store('snapshot', position);
         snapshotDue = null;
+        if (held.includes(position)) await store('snapshot', position);
     }
 
     function arriveAt(position, nowHeld) {

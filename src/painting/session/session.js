@@ -81,11 +81,10 @@ export function createSession({ graphics, darkroom, photo, journal, onFault }) {
         }).catch(fallBack);
     }
 
-    // An Undo into a damaged history is taken back, or the draft would not open again.
+    // A step that cannot be shown is taken back, or the draft would not open again.
     function fallBack(fault) {
         onFault(fault, lastShown !== null);
-        if (lastShown > store.get().cursor)
-            moveCursor(Math.min(lastShown, store.get().strokeCount));
+        if (lastShown !== null) moveCursor(Math.min(lastShown, store.get().strokeCount));
     }
 
     function record(strokeAt) {

@@ -55,6 +55,7 @@ let lastId = 0;
 globalThis.SkiaViewApi = {
     setJsiProperty(nativeId, name, picture) {
         const view = mountedViews.find((each) => each.nativeId === nativeId);
+        if (!view) return;
         view[name]?.delete();
         view[name] = picture.ref.clone();
     },

@@ -35,8 +35,14 @@ function createTablet() {
                 shared: [],
                 reads: [],
                 bytesWritten: 0,
-                fateOfWrite: () => 'done',
             });
+            tablet.makeRoom();
+        },
+        fillDisk() {
+            tablet.fateOfWrite = ({ isRemoval }) => (isRemoval ? 'done' : 'failed');
+        },
+        makeRoom() {
+            tablet.fateOfWrite = () => 'done';
         },
         kill() {
             tablet.process.isAlive = false;
