@@ -1,9 +1,10 @@
 'worklet';
 import { disposing, imageInfo, PIXELS } from '../painting/gpu/graphics';
 
-// The two pixel operations in which Skia differs between tablets and the browser.
+// The operations in which Skia differs between tablets and the browser.
 export function createRaster(Skia) {
     return {
+        makeSurface: (width, height) => Skia.Surface.MakeOffscreen(width, height),
         // Skia's image is lazy here, and would decode the whole file again for every read.
         decode: (file) =>
             disposing((own) => {

@@ -15,7 +15,7 @@ const HISTORY_BYTES = 80_000_000;
 // Long work is a task that the caller runs a step at a time, so that it can give way to the
 // finger and report progress. A step can be run again without harm.
 export function createDarkroom(Skia, raster) {
-    const graphics = createGraphics(Skia);
+    const graphics = createGraphics(Skia, raster);
     let photo = null;
     let shelf = null;
     let tasks = {};

@@ -47,14 +47,14 @@ export function required(result) {
 }
 
 // One for each thread's whole life: in a browser, every offscreen surface holds a WebGL context.
-export function createGraphics(Skia) {
+export function createGraphics(Skia, raster) {
     const effects = {};
     let surface = null;
     let canvas = null;
     let stamp = 0;
 
     function openSurface() {
-        surface = required(Skia.Surface.MakeOffscreen(SURFACE_SIZE.width, SURFACE_SIZE.height + 1));
+        surface = required(raster.makeSurface(SURFACE_SIZE.width, SURFACE_SIZE.height + 1));
         canvas = surface.getCanvas();
     }
 

@@ -116,17 +116,25 @@ uniform float2 axis;
 uniform float origin;
 uniform float reduction;
 
+float4 weigh(float4 offsets) {
+    float4 d = min(abs(offsets) / min(reduction, 1.75), 2.0);
+    float4 near = (1.5 * d - 2.5) * d * d + 1.0;
+    return mix(near, ((2.5 - 0.5 * d) * d - 4.0) * d + 2.0, step(1.0, d));
+}
+
 half4 main(float2 at) {
     float centre = origin + dot(at, axis) * reduction;
-    float width = min(reduction, 1.75);
-    float4 sum = float4(0.0);
-    for (float i = -2.5; i < 4.0; i++) {
-        float tap = floor(centre) + i;
-        float d = min(abs(tap - centre) / width, 2.0);
-        float weight = d < 1.0 ? (1.5 * d - 2.5) * d * d + 1.0 : ((2.5 - 0.5 * d) * d - 4.0) * d + 2.0;
-        sum += weight * float4(source.eval(at * axis.yx + tap * axis).rgb, 1.0);
-    }
-    return half4(saturate(sum / sum.a));
+    float2 middle = at * axis.yx + (floor(centre) + 0.5) * axis;
+    float4 before = weigh(float4(-2.5, -1.5, -0.5, 0.5) - fract(centre));
+    float3 after = weigh(float4(1.5, 2.5, 3.5, 4.5) - fract(centre)).xyz;
+    float3 sum = before.x * source.eval(middle - 3.0 * axis).rgb
+               + before.y * source.eval(middle - 2.0 * axis).rgb
+               + before.z * source.eval(middle - axis).rgb
+               + before.w * source.eval(middle).rgb
+               + after.x * source.eval(middle + axis).rgb
+               + after.y * source.eval(middle + 2.0 * axis).rgb
+               + after.z * source.eval(middle + 3.0 * axis).rgb;
+    return half4(half3(saturate(sum / (dot(before, float4(1.0)) + dot(after, float3(1.0))))), 1.0);
 }`;
 
 const fromAdobeRgb = `
