@@ -7,7 +7,11 @@ export function createRaster(Skia) {
         // Skia's own offscreen surface rebuilds its mipmaps after every draw, which is slow.
         makeSurface(width, height) {
             const options = { preserveDrawingBuffer: 1, depth: 0, stencil: 0 };
-            const surface = CanvasKit.MakeWebGLCanvasSurface(new OffscreenCanvas(width, height), CanvasKit.ColorSpace.SRGB, options);
+            const surface = CanvasKit.MakeWebGLCanvasSurface(
+                new OffscreenCanvas(width, height),
+                CanvasKit.ColorSpace.SRGB,
+                options,
+            );
             return surface && new JsiSkSurface(CanvasKit, surface);
         },
         decode: (file) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(file)),

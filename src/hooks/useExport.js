@@ -1,3 +1,4 @@
+import throttle from 'lodash/throttle';
 import { useState } from 'react';
 import { useNotices } from '../components/NoticeContext';
 import photoLibrary from '../device/photoLibrary';
@@ -5,6 +6,8 @@ import sharePicture from '../device/shareSheet';
 import pictureName from '../utilities/pictureName';
 import Problem from '../utilities/Problem';
 import useOneAtATime from './useOneAtATime';
+
+const PROGRESS_MS = 250;
 
 const OUTCOMES = {
     saved: 'Saved to Photos',
@@ -30,13 +33,16 @@ export default function useExport({ session, title, shareRef, onClose }) {
     const { toast, explain } = useNotices();
     const runAlone = useOneAtATime();
 
+    // Each new frame of the bar takes the GPU away from the picture.
+    const render = () => session.render(throttle(setProgress, PROGRESS_MS));
+
     async function saveAs(name) {
         if (!(await photoLibrary.requestAccess())) throw accessDenied();
-        return photoLibrary.add(name, await session.render(setProgress));
+        return photoLibrary.add(name, await render());
     }
 
     async function shareAs(name) {
-        const jpeg = await session.render(setProgress);
+        const jpeg = await render();
         return sharePicture(name, jpeg, await rectOf(shareRef.current));
     }
 

@@ -6,30 +6,16 @@ import { copyOverlap, maskBytes } from '../mask';
 
 const QUALITY = 95;
 
-// Colors one block at full size, then reduces it across and down to `piece` of the output.
+// The part of the output that comes from one block of the photo.
 function renderBlock(graphics, { image, rect }, mask, piece, reduction) {
     return disposing((own) => {
-        const nearest = (source) => own(graphics.sample(source, SAMPLING.nearest));
         const maskImage = own(graphics.makeImage(maskBytes(mask, rect), rect, PIXELS.alpha));
-        const colored = own(
-            graphics.shader('splash', [0, 0], [nearest(image), nearest(maskImage)]),
+        const sources = [image, maskImage].map((each) =>
+            own(graphics.sample(each, SAMPLING.linear)),
         );
-        const left = piece.x * reduction.x - rect.x;
-        const top = piece.y * reduction.y - rect.y;
-        if (reduction.x === 1 && reduction.y === 1) {
-            graphics.fill(colored, { ...piece, x: left, y: top });
-        } else {
-            const narrowed = boundsOf({ width: piece.width, height: rect.height });
-            graphics.fill(
-                own(graphics.shader('cubic', [1, 0, left, reduction.x], [colored])),
-                narrowed,
-            );
-            const halfway = nearest(own(graphics.snapshot(narrowed)));
-            graphics.fill(
-                own(graphics.shader('cubic', [0, 1, top, reduction.y], [halfway])),
-                boundsOf(piece),
-            );
-        }
+        const origin = [piece.x * reduction.x - rect.x, piece.y * reduction.y - rect.y];
+        const uniforms = [0, 0, ...origin, reduction.x, reduction.y];
+        graphics.fill(own(graphics.shader('reducedSplash', uniforms, sources)), boundsOf(piece));
         return graphics.read(piece);
     });
 }

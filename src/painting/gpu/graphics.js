@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia/lib/module/skia/types';
 import { SHADERS } from './shaders';
 
-export const SURFACE_SIZE = { width: 1024, height: 2048 };
+export const SURFACE_SIZE = { width: 1024, height: 1024 };
 
 export const PIXELS = {
     rgba: { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
@@ -117,7 +117,6 @@ export function createGraphics(Skia, raster) {
             });
         },
         read,
-        snapshot: ({ width, height }) => surface.makeImageSnapshot({ x: 0, y: 0, width, height }),
         record: (rect, draw) =>
             disposing((own) => {
                 const recorder = own(Skia.PictureRecorder());

@@ -97,44 +97,68 @@ half4 main(float2 at) {
                  average(first + 2.0 * next).a, average(first + 3.0 * next).a);
 }`;
 
-const splash = `
+const coloring = `
 uniform shader photo;
 uniform shader mask;
 uniform float2 maskOrigin;
 
-half4 main(float2 at) {
+float greyOf(float3 color) {
+    return dot(color, float3(0.299, 0.587, 0.114));
+}
+
+float3 splashAt(float2 at) {
     float3 color = float3(photo.eval(at).rgb);
-    float grey = dot(color, float3(0.299, 0.587, 0.114));
-    return half4(half3(mix(float3(grey), color, float(mask.eval(at - maskOrigin).a))), 1.0);
+    return mix(float3(greyOf(color)), color, float(mask.eval(at - maskOrigin).a));
 }`;
 
-// Catmull-Rom along one axis, widened by the reduction. Skia's own cubic is not, and so aliases.
-// Seven taps cover the largest reduction, from 20 MP to 7.
-const cubic = `
-uniform shader source;
-uniform float2 axis;
-uniform float origin;
-uniform float reduction;
+const splash = `${coloring}
+half4 main(float2 at) {
+    return half4(half3(splashAt(at)), 1.0);
+}`;
 
-float4 weigh(float4 offsets) {
-    float4 d = min(abs(offsets) / min(reduction, 1.75), 2.0);
-    float4 near = (1.5 * d - 2.5) * d * d + 1.0;
-    return mix(near, ((2.5 - 0.5 * d) * d - 4.0) * d + 2.0, step(1.0, d));
+const sumOver = (sampler, places) =>
+    places
+        .map(([i, j]) => `across.${i} * down.${j} * ${sampler}(float2(x.${i}, y.${j})).rgb`)
+        .join(' + ');
+
+// Catmull-Rom, widened by the reduction: Skia's own cubic is not, and so aliases. Up to a
+// reduction of 2, its middle lobe spans four pixels and each side lobe two, and one linear
+// sample reads a pair. The side lobes sharpen brightness alone, as JPEG keeps color at half size.
+const reducedSplash = `${coloring}
+uniform float2 origin;
+uniform float2 reduction;
+
+float4 catmullRom(float4 offsets) {
+    float4 d = min(abs(offsets), 2.0);
+    float4 middle = (1.5 * d - 2.5) * d * d + 1.0;
+    return mix(middle, ((2.5 - 0.5 * d) * d - 4.0) * d + 2.0, step(1.0, d));
+}
+
+// Along one axis: two samples for the middle lobe, then one for each side lobe.
+float4 placeSamples(float centre, float width, out float4 weights) {
+    float2 edges = floor(centre + float2(-width, width) - 0.5) + 1.5;
+    float4 pairs = edges.xxxy + float4(0.0, 2.0, -2.0, 0.0);
+    float4 first = catmullRom((pairs - centre) / width);
+    float4 second = catmullRom((pairs + 1.0 - centre) / width);
+    first.y = max(first.y, 0.0);
+    second.y = max(second.y, 0.0);
+    weights = first + second;
+    return pairs + saturate(abs(second) / max(abs(weights), 1e-6));
 }
 
 half4 main(float2 at) {
-    float centre = origin + dot(at, axis) * reduction;
-    float2 middle = at * axis.yx + (floor(centre) + 0.5) * axis;
-    float4 before = weigh(float4(-2.5, -1.5, -0.5, 0.5) - fract(centre));
-    float3 after = weigh(float4(1.5, 2.5, 3.5, 4.5) - fract(centre)).xyz;
-    float3 sum = before.x * source.eval(middle - 3.0 * axis).rgb
-               + before.y * source.eval(middle - 2.0 * axis).rgb
-               + before.z * source.eval(middle - axis).rgb
-               + before.w * source.eval(middle).rgb
-               + after.x * source.eval(middle + axis).rgb
-               + after.y * source.eval(middle + 2.0 * axis).rgb
-               + after.z * source.eval(middle + 3.0 * axis).rgb;
-    return half4(half3(saturate(sum / (dot(before, float4(1.0)) + dot(after, float3(1.0))))), 1.0);
+    float2 centre = origin + at * reduction;
+    float4 across;
+    float4 down;
+    float4 x = placeSamples(centre.x, reduction.x, across);
+    float4 y = placeSamples(centre.y, reduction.y, down);
+    float3 color = ${sumOver('splashAt', ['xx', 'yx', 'xy', 'yy'])};
+    float3 sides = ${sumOver('photo.eval', ['zx', 'wx', 'zy', 'wy', 'xz', 'yz', 'xw', 'yw'])};
+    float2 middle = float2(across.x + across.y, down.x + down.y);
+    float sideWeight = dot(middle.yx, float2(across.z + across.w, down.z + down.w));
+    color /= middle.x * middle.y;
+    color += greyOf(sides - color * sideWeight) / (middle.x * middle.y + sideWeight);
+    return half4(half3(saturate(color)), 1.0);
 }`;
 
 const fromAdobeRgb = `
@@ -149,4 +173,4 @@ half4 main(float2 at) {
     return half4(half3(mix(linear * 12.92, curved, step(0.0031308, linear))), 1.0);
 }`;
 
-export const SHADERS = { stroke, previewPhoto, previewMask, splash, cubic, fromAdobeRgb };
+export const SHADERS = { stroke, previewPhoto, previewMask, splash, reducedSplash, fromAdobeRgb };
