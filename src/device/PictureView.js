@@ -1,38 +1,23 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { scheduleOnUI } from 'react-native-worklets';
-
-const { SkiaViewApi } = globalThis;
-
-// What the `picture` prop does, but on the thread that draws: from any other, a picture that is
-// set during a draw is not shown. The view keeps its own reference.
-function showPicture(nativeId, picture) {
-    'worklet';
-    SkiaViewApi.setJsiProperty(nativeId, 'picture', picture);
-    picture.dispose();
-}
+import PictureSurface from './PictureSurface';
 
 // Shows Skia pictures without a React render. `ref.requestDraw(record)` draws, at most once a
-// frame, the picture that `record` returns, and disposes of it.
+// frame, the picture that `record` returns.
 export default function PictureView({ ref, size }) {
-    const view = useRef(null);
+    const surface = useRef(null);
     const frame = useRef(null);
     const latest = useRef(null);
 
-    useImperativeHandle(
-        ref,
-        () => ({
-            requestDraw(record) {
-                latest.current = record;
-                frame.current ??= requestAnimationFrame(() => {
-                    frame.current = null;
-                    scheduleOnUI(showPicture, view.current.nativeId, latest.current());
-                });
-            },
-        }),
-        [],
-    );
+    useImperativeHandle(ref, () => ({
+        requestDraw(record) {
+            latest.current = record;
+            frame.current ??= requestAnimationFrame(() => {
+                frame.current = null;
+                surface.current.showAndDispose(latest.current());
+            });
+        },
+    }));
     useLayoutEffect(() => () => cancelAnimationFrame(frame.current), []);
 
-    return <SkiaPictureView ref={view} colorSpace="srgb" pointerEvents="none" style={size} />;
+    return <PictureSurface ref={surface} size={size} />;
 }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { claimCanvasInput } from '../../device/browserEvents';
@@ -11,9 +11,6 @@ import { common, palette } from '../../styles/theme';
 import BrushPointer from './BrushPointer';
 import OpeningMessage from './OpeningMessage';
 import TouchMark from './TouchMark';
-
-// Skia's view fixes its density when it loads.
-const PIXEL_RATIO = PixelRatio.get();
 
 // A pan with no limit on fingers, used only for its touches: it reports each where it lands,
 // and alike on every platform.
@@ -31,6 +28,7 @@ function touchGesture(touches) {
 export default function PhotoCanvas({ session, markedPath = [] }) {
     const { canvas, photo, setCamera } = session;
     const { isBusy, hasPicture } = useStore(session.store);
+    const { scale: ratio } = useWindowDimensions();
     const [size, setSize] = useState(null);
     const area = useRef(null);
     const view = useRef(null);
@@ -42,14 +40,14 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
     useEffect(() => {
         if (!size) return;
         return canvas.attach({
-            size: { ...size, ratio: PIXEL_RATIO },
+            size: { ...size, ratio },
             requestDraw: (record) => view.current?.requestDraw(record),
             showGuides(guides) {
                 pointer.set(guides.pointer);
                 placement.set(guides.placement);
             },
         });
-    }, [canvas, size, pointer, placement]);
+    }, [canvas, size, ratio, pointer, placement]);
 
     function measure({ nativeEvent: { layout } }) {
         const width = Math.floor(layout.width);
