@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import useFileUri from '../hooks/useFileUri';
 import PhotoTile from './PhotoTile';
 
@@ -20,7 +20,7 @@ function describe({ title, updatedAt }) {
     };
 }
 
-export default function DraftTile({ draft, onOpen, onMenu }) {
+function DraftTile({ draft, onOpen, onMenu }) {
     const uri = useFileUri(draft.record?.thumbnailPath);
     const text = draft.record ? describe(draft.record) : UNOPENABLE[draft.condition];
     const isHeld = useRef(false);
@@ -49,3 +49,6 @@ export default function DraftTile({ draft, onOpen, onMenu }) {
         />
     );
 }
+
+// The grid renders its rows again as it scrolls.
+export default memo(DraftTile);

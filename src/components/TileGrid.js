@@ -14,6 +14,8 @@ export default function TileGrid({ items, renderTile, ...listProps }) {
             numColumns={columns}
             data={items}
             windowSize={7}
+            initialNumToRender={5}
+            maxToRenderPerBatch={2}
             renderItem={({ item, index }) => (
                 <View style={[styles.cell, { width: `${100 / columns}%` }]}>
                     {renderTile(item, index)}

@@ -1,5 +1,4 @@
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
-import { imageInfo, PIXELS } from '../painting/gpu/graphics';
 
 export function createRaster(Skia) {
     const { CanvasKit } = globalThis;
@@ -15,11 +14,18 @@ export function createRaster(Skia) {
             return surface && new JsiSkSurface(CanvasKit, surface);
         },
         decode: (file) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(file)),
-        // CanvasKit reads nothing narrower than RGBA.
-        readGrey(image, rect) {
-            const rgba = image.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba));
-            const grey = new Uint8Array(rect.width * rect.height);
-            for (let i = 0; i < grey.length; i++) grey[i] = rgba[i * 4];
+        // CanvasKit reads one byte a pixel only into memory that it is handed.
+        readGrey(image, { x, y, width, height }) {
+            const memory = CanvasKit.Malloc(Uint8Array, width * height);
+            const info = {
+                width,
+                height,
+                colorType: CanvasKit.ColorType.Gray_8,
+                alphaType: CanvasKit.AlphaType.Opaque,
+                colorSpace: CanvasKit.ColorSpace.SRGB,
+            };
+            const grey = image.ref.readPixels(x, y, info, memory, width)?.slice();
+            CanvasKit.Free(memory);
             return grey;
         },
     };

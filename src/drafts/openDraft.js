@@ -39,7 +39,7 @@ export function openDraft(id, onFault) {
         const { condition, record } = await readOrRecover(id);
         if (!record) throw REFUSALS[condition]();
         const jpeg = await files.read(record.originalPath);
-        const photo = jpeg && !readHeader(jpeg).isCutOff && (await darkroom.openPhoto(jpeg));
+        const photo = jpeg && !readHeader(jpeg).isCutOff && (await darkroom.openPhoto(id, jpeg));
         if (photo?.width !== record.width || photo.height !== record.height) throw damagedDraft();
         return { record, photo, journal: await openDraftJournal(record) };
     });
@@ -47,8 +47,9 @@ export function openDraft(id, onFault) {
 
 // The same editing on a JPEG, without making a draft.
 export function openPractice(jpeg, onFault) {
-    return openForEditing(randomUUID(), onFault, async () => ({
-        photo: await darkroom.openPhoto(jpeg),
+    const id = randomUUID();
+    return openForEditing(id, onFault, async () => ({
+        photo: await darkroom.openPhoto(id, jpeg),
         journal: openPracticeJournal(),
     }));
 }

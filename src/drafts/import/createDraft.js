@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { randomUUID } from 'expo-crypto';
 import files from '../../device/files';
+import pixelEngine from '../../device/pixelEngine';
 import scratchFiles from '../../device/scratchFiles';
 import { withClaim } from '../claim';
 import { eraseDraft } from '../deleteDraft';
@@ -28,6 +29,7 @@ async function store(record, jpeg) {
         await writeRecord(record);
         await writeLabel(record);
     } catch {
+        await pixelEngine.darkroom.closePhoto();
         await eraseDraft(record.id);
         throw lowStorage();
     }
@@ -39,7 +41,7 @@ export async function createDraft(source, { uri, name, ref }) {
         await requireFreeSpace();
         const id = randomUUID();
         return await withClaim(id, async () => {
-            const { jpeg, width, height } = await prepareOriginal(uri);
+            const { jpeg, width, height } = await prepareOriginal(id, uri);
             const now = new Date();
             const label = {
                 id,

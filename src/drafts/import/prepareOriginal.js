@@ -15,7 +15,7 @@ function enforceLimits(size) {
     if (Math.max(size.width, size.height) > MAX_PHOTO_SIDE) throw sideTooLong();
 }
 
-async function toOriginal(uri) {
+async function toOriginal(id, uri) {
     const { darkroom } = pixelEngine;
     enforceLimits(readSize(await scratchFiles.readStart(uri, HEADER_BYTES)));
     const bytes = await scratchFiles.read(uri);
@@ -24,7 +24,7 @@ async function toOriginal(uri) {
     if (!header.size || header.isCutOff) return null;
 
     if (header.isUprightSrgbJpeg) {
-        const size = await darkroom.measure(bytes);
+        const size = await darkroom.openPhoto(id, bytes);
         return size && { jpeg: bytes, ...size };
     }
     if (header.suitsSkia) return darkroom.convert(bytes, header.isBareAdobeRgb);
@@ -36,8 +36,8 @@ async function toOriginal(uri) {
 }
 
 // Makes { jpeg, width, height } of a scratch file: upright, sRGB, full size, encoded at most once.
-export async function prepareOriginal(uri) {
-    const original = await toOriginal(uri).catch((error) => {
+export async function prepareOriginal(id, uri) {
+    const original = await toOriginal(id, uri).catch((error) => {
         throw error instanceof Problem ? error : unreadablePhoto();
     });
     if (!original) throw unreadablePhoto();

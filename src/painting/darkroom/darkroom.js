@@ -1,15 +1,15 @@
 'worklet';
-import { createGraphics, disposing } from '../gpu/graphics';
+import { createGraphics } from '../gpu/graphics';
 import { blankMask } from '../mask';
 import { createMaskShelf } from '../maskShelf';
 import { toSrgbJpeg } from './convert';
 import { decodeMask, encodeMask } from './maskFile';
 import { outputTask } from './output';
-import { cutIntoBlocks } from './photo';
+import { decodePhoto } from './photo';
 import { previewMaskChanges, previewPhoto } from './preview';
 import { strokeTask, targetColor } from './strokeTask';
 
-const HISTORY_BYTES = 80_000_000;
+const HISTORY_BYTES = 56_000_000;
 
 // Everything at full size lives here, on the background thread: the open photo and its masks.
 // Long work is a task that the caller runs a step at a time, so that it can give way to the
@@ -17,6 +17,7 @@ const HISTORY_BYTES = 80_000_000;
 export function createDarkroom(Skia, raster) {
     const graphics = createGraphics(Skia, raster);
     let photo = null;
+    let photoId = null;
     let shelf = null;
     let tasks = {};
 
@@ -45,27 +46,29 @@ export function createDarkroom(Skia, raster) {
     }
 
     return {
-        measure: (file) =>
-            disposing((own) => {
-                const image = own(raster.decode(file));
-                return image && { width: image.width(), height: image.height() };
-            }),
         convert: (file, isBareAdobeRgb) => toSrgbJpeg(graphics, raster, file, isBareAdobeRgb),
 
-        openPhoto: (file) =>
-            disposing((own) => {
+        // Gives its size, or null. An import leaves its photo open for the Editor that follows.
+        openPhoto(id, file) {
+            if (!photo || photoId !== id) {
                 closePhoto();
-                const image = own(raster.decode(file));
-                if (!image) return null;
-                photo = cutIntoBlocks(graphics, image);
+                photo = decodePhoto(graphics, raster, file);
+                photoId = id;
                 shelf = createMaskShelf(HISTORY_BYTES);
-                return { width: photo.width, height: photo.height };
-            }),
+            }
+            return photo && { width: photo.width, height: photo.height };
+        },
         closePhoto,
         targetColor: (point) => targetColor(photo, point),
 
-        loadMask: (position, file, cursor) =>
-            shelve(position, file ? decodeMask(raster, file, photo) : blankMask(photo), cursor),
+        loadMask(position, file, cursor) {
+            const blank = blankMask(photo);
+            return shelve(
+                position,
+                file ? decodeMask(raster, file, shelf.get(cursor) ?? blank) : blank,
+                cursor,
+            );
+        },
         encodeMask: (position) => encodeMask(graphics, shelf.get(position)),
         forgetAfter: (position) => shelf.forgetAfter(position),
 

@@ -1,22 +1,26 @@
 'worklet';
 import { boundsOf, inflate, intersect, splitRect } from '../geometry';
-import { imageInfo, PIXELS, required, SURFACE_SIZE } from '../gpu/graphics';
+import { disposing, imageInfo, PIXELS, required, SURFACE_SIZE } from '../gpu/graphics';
 import { MAX_PREVIEW_REDUCTION } from '../gpu/shaders';
 
 export const BLOCK = SURFACE_SIZE.width;
 // Wide enough for every filter to read across a block's edge, which leaves no seam.
 const GUTTER = MAX_PREVIEW_REDUCTION / 2 + 2;
 
-// Cuts a decoded photo into blocks, because a whole one can exceed the GPU's texture limit.
+// Decodes a photo into blocks, because a whole one can exceed the GPU's texture limit.
 // A block answers for its `core`; its image lies at `rect`, which adds the gutter.
-export function cutIntoBlocks(graphics, decoded) {
-    const size = { width: decoded.width(), height: decoded.height() };
-    const blocks = splitRect(boundsOf(size), BLOCK).map((core) => {
-        const rect = intersect(inflate(core, GUTTER), boundsOf(size));
-        const bytes = required(decoded.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba)));
-        return { core, rect, image: graphics.makeImage(bytes, rect, PIXELS.rgba) };
+export function decodePhoto(graphics, raster, file) {
+    return disposing((own) => {
+        const decoded = own(raster.decode(file));
+        if (!decoded) return null;
+        const size = { width: decoded.width(), height: decoded.height() };
+        const blocks = splitRect(boundsOf(size), BLOCK).map((core) => {
+            const rect = intersect(inflate(core, GUTTER), boundsOf(size));
+            const bytes = decoded.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba));
+            return { core, rect, image: graphics.makeImage(required(bytes), rect, PIXELS.rgba) };
+        });
+        return { ...size, blocks };
     });
-    return { ...size, blocks };
 }
 
 export function blockAt(photo, { x, y }) {
