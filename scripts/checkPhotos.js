@@ -14,40 +14,47 @@ import { serveFolder } from '../test/support/server.js';
 const PHOTO = /\.(jpe?g|png|webp|avif|gif|hei[cf])$/i;
 // Ignoring a Display P3 profile is enough to exceed these.
 const MOST_DIFFERENCE = { mean: 1, max: 6 };
+const JPEG_BLOCK = 16;
 
-// sharp ships without a HEIC decoder, and gives CMYK that has no profile a printer's.
-async function reference(file) {
-    const { compression, space, icc } = await sharp(file)
-        .metadata()
-        .catch(() => ({ compression: 'hevc' }));
-    if (compression !== 'hevc' && (space !== 'cmyk' || icc)) return decode(file);
+// sharp ships without a HEIC decoder, and gives CMYK that has no profile a printer's. It also
+// works on 16-bit pictures in Display P3. ImageMagick unpacks those three for it.
+function unpack(file, { compression, space, icc }) {
+    if (compression !== 'hevc' && space !== 'rgb16' && (space !== 'cmyk' || icc)) return file;
+    // Its -colorspace drops the profile without applying it, so the profile is attached again.
+    const profile = icc ? ['-profile', 'icc:-'] : [];
+    const options = '-orient TopLeft -depth 8 -compress none -colorspace sRGB'.split(' ');
+    return imageMagick([file, ...options, ...profile, 'tiff:-'], icc);
+}
+
+async function savedByLibvips(photo) {
+    const scale = Math.min(1, Math.sqrt(7e6 / (photo.width * photo.height)));
+    const sides = [photo.width, photo.height].map((side) => Math.floor(side * scale));
     return decode(
-        imageMagick([
-            file,
-            '-orient',
-            'TopLeft',
-            '-colorspace',
-            'sRGB',
-            '-compress',
-            'none',
-            'tiff:-',
-        ]),
+        await fromPixels(photo)
+            .resize(...sides, { fit: 'fill' })
+            .jpeg({ quality: 95 })
+            .toBuffer(),
     );
 }
 
-function savedSize({ width, height }) {
-    const scale = Math.min(1, Math.sqrt(7e6 / (width * height)));
-    return [width, height].map((side) => Math.max(1, Math.floor(side * scale))).join('×');
-}
+const sizeOf = ({ width, height }) => `${width}×${height}`;
 
 // Coarse enough to ignore compression, fine enough to show a turn or a mirror.
-const coarse = (picture) => fromPixels(picture).resize(24, 24, { fit: 'fill' }).raw().toBuffer();
+function coarse(picture) {
+    const cells = [picture.width, picture.height].map((side) =>
+        Math.min(24, Math.ceil(side / JPEG_BLOCK)),
+    );
+    return fromPixels(picture)
+        .resize(...cells, { fit: 'fill' })
+        .raw()
+        .toBuffer();
+}
 
 async function check(app, file) {
-    const expected = await reference(file);
+    const header = await sharp(file, { unlimited: true }).metadata();
     await app.pick(file);
     await app.canvas.or(app.button('OK')).waitFor();
-    const isTooLarge = expected.width * expected.height > 20e6;
+    const isTooLarge = header.width * header.height > 20e6;
     if (isTooLarge || (await app.button('OK').isVisible())) {
         const message = await app.page.getByRole('dialog').getAttribute('aria-label');
         return { isRight: isTooLarge && message === 'Photo is larger than 20 MP', detail: message };
@@ -57,11 +64,12 @@ async function check(app, file) {
     await app.revealAll();
     const bytes = await app.save();
     const saved = await decode(bytes);
-    const size = `${saved.width}×${saved.height}`;
+    const expected = await savedByLibvips(await decode(unpack(file, header)));
+    const size = sizeOf(saved);
     const { mean, max } = difference(await coarse(saved), await coarse(expected));
     const isAlike = mean <= MOST_DIFFERENCE.mean && max <= MOST_DIFFERENCE.max;
     return {
-        isRight: size === savedSize(expected) && isAlike && !(await sharp(bytes).metadata()).exif,
+        isRight: size === sizeOf(expected) && isAlike && !(await sharp(bytes).metadata()).exif,
         detail: `${size}, color off by ${mean.toFixed(2)} levels on average and ${max} at most`,
     };
 }

@@ -13,9 +13,11 @@ const { CanvasKit } = globalThis;
 export const Skia = JsiSkApi(CanvasKit);
 globalThis.SkiaApi = Skia;
 
-// CanvasKit knows only the arrays of its own realm as colors.
-const parseColor = Skia.Color;
-Skia.Color = (color) => CanvasKit.Color4f(...parseColor(color));
+// CanvasKit takes a list of colors only in an array of its own realm.
+const { constructor: OwnArray } = CanvasKit.Matrix.identity();
+const radialGradient = Skia.Shader.MakeRadialGradient.bind(Skia.Shader);
+Skia.Shader.MakeRadialGradient = (centre, radius, colors, ...rest) =>
+    radialGradient(centre, radius, OwnArray.from(colors), ...rest);
 
 // It copies the whole backing buffer, whatever part of it the view shows.
 const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
