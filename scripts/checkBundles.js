@@ -1,4 +1,4 @@
-// Fails if the bundles exported to a folder hold code that must not ship, going by their source maps.
+// Fails if the source maps of the bundles in a folder list code that must not ship.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 

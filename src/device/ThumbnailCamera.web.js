@@ -1,6 +1,6 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { useImperativeHandle } from 'react';
-import { PIXELS } from '../painting/gpu/graphics';
+import { PIXELS } from '../painting/gpu/pixelFormats';
 import pixelEngine from './pixelEngine';
 
 // react-native-view-shot captures a WebGL canvas as blank, so Skia takes the picture itself.

@@ -1,5 +1,6 @@
 'worklet';
-import { disposing, imageInfo, PIXELS } from '../painting/gpu/graphics';
+import { imageInfo, PIXELS } from '../painting/gpu/pixelFormats';
+import { disposing } from '../painting/gpu/skiaObjects';
 
 // The operations in which Skia differs between tablets and the browser.
 export function createRaster(Skia) {

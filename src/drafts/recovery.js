@@ -12,8 +12,8 @@ async function lastWholeMask(caches) {
     return null;
 }
 
-// Reads a draft, settling a folder that has no record. With a label it is a draft whose record was lost, and
-// comes back from its files. Without one it is the remains of an import or a delete.
+// Reads a draft, settling a folder that has no record. With a label it is a draft whose record
+// was lost, and comes back from its files. Without one it is left from an import or a delete.
 export async function readOrRecover(id) {
     const current = await readDraft(id);
     if (current.condition !== 'missing') return current;

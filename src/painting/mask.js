@@ -47,6 +47,10 @@ export function tilesUnder(size, rect) {
     return indexes;
 }
 
+export function isPainted(mask, rect) {
+    return tilesUnder(mask, rect).some((index) => mask.tiles[index]);
+}
+
 // Copies the part where two pixel rectangles overlap.
 export function copyOverlap(source, sourceRect, target, targetRect, bytesPerPixel) {
     const area = intersect(sourceRect, targetRect);

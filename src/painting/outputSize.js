@@ -2,7 +2,7 @@ const MAX_SAVED_PIXELS = 7_000_000;
 const THUMBNAIL_SIDE = 600;
 export const THUMBNAIL_QUALITY = 85;
 
-// side × √(limit / pixels), rearranged so that a whole-number result is never rounded below itself.
+// side × √(limit / pixels), rearranged so that a whole result is never rounded below itself.
 function reduceSide(side, otherSide) {
     return Math.max(1, Math.floor(Math.sqrt((MAX_SAVED_PIXELS * side) / otherSide)));
 }

@@ -5,7 +5,7 @@ import PictureView from '../../device/PictureView';
 import pixelEngine from '../../device/pixelEngine';
 import { brushProfile } from '../../painting/brush';
 import { boundsOf } from '../../painting/geometry';
-import { disposing } from '../../painting/gpu/graphics';
+import { disposing } from '../../painting/gpu/skiaObjects';
 import { common, palette } from '../../styles/theme';
 
 // Holds the largest, softest brush at its real size.

@@ -6,7 +6,7 @@ const HEIC_TYPES = ['heic', 'heix', 'hevc', 'hevx', 'heif', 'mif1', 'msf1'];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 const JPEG_END = [0xff, 0xd9];
 
-// Small stand-ins for sRGB go by the last two. Some phones name P3 "sRGB EOTF with DCI-P3 Color Gamut".
+// c2 and uRGB are compact sRGB profiles. Some phones name P3 "sRGB EOTF with DCI-P3 Color Gamut".
 const SRGB_PROFILE = /^(?!.*(P3|gamut|linear|g10)).*sRGB|^c2$|^uRGB$/i;
 const TAG_OPTIONS = { expanded: true, includeOffsets: true, excludeTags: { xmp: true } };
 

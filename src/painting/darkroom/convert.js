@@ -5,7 +5,7 @@ import {
     TileMode,
 } from '@shopify/react-native-skia/lib/module/skia/types';
 import { boundsOf, splitRect } from '../geometry';
-import { disposing, required } from '../gpu/graphics';
+import { disposing, required } from '../gpu/skiaObjects';
 
 // Skia resamples a picture shader that is larger than this.
 const PIECE = 2048;

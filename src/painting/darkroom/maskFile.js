@@ -1,7 +1,8 @@
 'worklet';
 import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 import { boundsOf } from '../geometry';
-import { disposing, PIXELS, required } from '../gpu/graphics';
+import { PIXELS } from '../gpu/pixelFormats';
+import { disposing, required } from '../gpu/skiaObjects';
 import { copyOverlap, maskBytes, TILE, tileArea, tileRect } from '../mask';
 
 export function encodeMask(graphics, mask) {

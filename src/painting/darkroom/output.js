@@ -1,21 +1,31 @@
 'worklet';
 import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 import { boundsOf, scaleRect } from '../geometry';
-import { disposing, PIXELS, SAMPLING } from '../gpu/graphics';
-import { copyOverlap, maskBytes } from '../mask';
+import { PIXELS, SAMPLING } from '../gpu/pixelFormats';
+import { disposing } from '../gpu/skiaObjects';
+import { copyOverlap } from '../mask';
+import { sampleMask } from './sampleMask';
 
 const QUALITY = 95;
 
 // The part of the output that comes from one block of the photo.
 function renderBlock(graphics, { image, rect }, mask, piece, reduction) {
     return disposing((own) => {
-        const maskImage = own(graphics.makeImage(maskBytes(mask, rect), rect, PIXELS.alpha));
-        const sources = [image, maskImage].map((each) =>
-            own(graphics.sample(each, SAMPLING.linear)),
-        );
-        const origin = [piece.x * reduction.x - rect.x, piece.y * reduction.y - rect.y];
-        const uniforms = [0, 0, ...origin, reduction.x, reduction.y];
-        graphics.fill(own(graphics.shader('reducedSplash', uniforms, sources)), boundsOf(piece));
+        const sources = [
+            own(graphics.sample(image, SAMPLING.linear)),
+            own(sampleMask(graphics, mask, rect)),
+        ];
+        const x = piece.x * reduction.x - rect.x;
+        const y = piece.y * reduction.y - rect.y;
+        if (reduction.x === 1 && reduction.y === 1) {
+            graphics.fill(own(graphics.shader('splash', [0, 0], sources)), { ...piece, x, y });
+        } else {
+            const uniforms = [0, 0, x, y, reduction.x, reduction.y];
+            graphics.fill(
+                own(graphics.shader('reducedSplash', uniforms, sources)),
+                boundsOf(piece),
+            );
+        }
         return graphics.read(piece);
     });
 }

@@ -1,9 +1,11 @@
 'worklet';
 import { boundsOf, inflate, intersect, splitRect } from '../geometry';
-import { disposing, imageInfo, PIXELS, required, SURFACE_SIZE } from '../gpu/graphics';
+import { SURFACE_SIDE } from '../gpu/graphics';
+import { imageInfo, PIXELS } from '../gpu/pixelFormats';
+import { disposing, required } from '../gpu/skiaObjects';
 import { MAX_PREVIEW_REDUCTION } from '../gpu/shaders';
 
-export const BLOCK = SURFACE_SIZE.width;
+export const BLOCK = SURFACE_SIDE;
 // Wide enough for every filter to read across a block's edge, which leaves no seam.
 const GUTTER = MAX_PREVIEW_REDUCTION / 2 + 2;
 

@@ -1,9 +1,11 @@
 'worklet';
 import { boundsOf, inflate, intersect, scaleRect, splitRect } from '../geometry';
-import { disposing, PIXELS, SAMPLING } from '../gpu/graphics';
+import { SAMPLING } from '../gpu/pixelFormats';
+import { disposing } from '../gpu/skiaObjects';
 import { renderTileRows } from '../gpu/tileStack';
-import { copyOverlap, maskBytes, tileArea, tilesUnder } from '../mask';
+import { copyOverlap, isPainted, tileArea, tilesUnder } from '../mask';
 import { BLOCK } from './photo';
+import { sampleMask } from './sampleMask';
 
 // Uniforms that map `piece`, in the scaled photo, onto a source image that lies at `sourceRect`.
 function placeOn(sourceRect, piece, scale) {
@@ -45,15 +47,13 @@ export function previewMaskChanges(graphics, mask, earlier, frame) {
         const piece = { ...area, x: frame.x + area.x, y: frame.y + area.y };
         const covered = inflate(scaleRect(piece, 1 / frame.scale, 1 / frame.scale), margin);
         const rect = intersect(covered, boundsOf(mask));
-        const sources = tilesUnder(mask, rect);
-        if (sources.every((i) => mask.tiles[i] === earlier.tiles[i])) return;
-        if (sources.every((i) => !mask.tiles[i])) {
+        if (tilesUnder(mask, rect).every((i) => mask.tiles[i] === earlier.tiles[i])) return;
+        if (!isPainted(mask, rect)) {
             cleared.push({ index, tile: null });
             return;
         }
         const makeShader = (own) => {
-            const image = own(graphics.makeImage(maskBytes(mask, rect), rect, PIXELS.alpha));
-            const source = own(graphics.sample(image, SAMPLING.linear));
+            const source = own(sampleMask(graphics, mask, rect));
             return graphics.shader('previewMask', placeOn(rect, piece, frame.scale), [source]);
         };
         jobs.push({ index, top: 0, count: area.height, width: area.width, tile: null, makeShader });

@@ -1,50 +1,10 @@
 'worklet';
-import {
-    AlphaType,
-    BlendMode,
-    ColorType,
-    FilterMode,
-    MipmapMode,
-    TileMode,
-} from '@shopify/react-native-skia/lib/module/skia/types';
+import { BlendMode, TileMode } from '@shopify/react-native-skia/lib/module/skia/types';
+import { imageInfo, PIXELS } from './pixelFormats';
 import { SHADERS } from './shaders';
+import { disposing, required } from './skiaObjects';
 
-export const SURFACE_SIZE = { width: 1024, height: 1024 };
-
-export const PIXELS = {
-    rgba: { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
-    alpha: { colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul },
-    grey: { colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque },
-};
-
-export const SAMPLING = {
-    nearest: { filter: FilterMode.Nearest, mipmap: MipmapMode.None },
-    linear: { filter: FilterMode.Linear, mipmap: MipmapMode.None },
-    reducing: { filter: FilterMode.Linear, mipmap: MipmapMode.Linear },
-};
-
-export function imageInfo(size, pixels) {
-    return { width: size.width, height: size.height, ...pixels };
-}
-
-// Runs `work(own)`, then disposes every Skia object that it passed through `own`.
-export function disposing(work) {
-    const owned = [];
-    try {
-        return work((object) => {
-            if (object) owned.push(object);
-            return object;
-        });
-    } finally {
-        owned.forEach((object) => object.dispose());
-    }
-}
-
-// On tablets Skia answers null where it runs out of memory or loses the GPU.
-export function required(result) {
-    if (!result) throw new Error('There is not enough memory to work on this photo.');
-    return result;
-}
+export const SURFACE_SIDE = 1024;
 
 // One for each thread's whole life: in a browser, every offscreen surface holds a WebGL context.
 export function createGraphics(Skia, raster) {
@@ -54,7 +14,7 @@ export function createGraphics(Skia, raster) {
     let stamp = 0;
 
     function openSurface() {
-        surface = required(raster.makeSurface(SURFACE_SIZE.width, SURFACE_SIZE.height + 1));
+        surface = required(raster.makeSurface(SURFACE_SIDE, SURFACE_SIDE + 1));
         canvas = surface.getCanvas();
     }
 
@@ -94,6 +54,9 @@ export function createGraphics(Skia, raster) {
             return required(Skia.Image.MakeImage(imageInfo(size, pixels), data, rowBytes));
         });
 
+    const sample = (image, { filter, mipmap }) =>
+        image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap);
+
     openSurface();
 
     return {
@@ -101,8 +64,15 @@ export function createGraphics(Skia, raster) {
         canvas: () => canvas,
         paintWith,
         makeImage,
-        sample: (image, { filter, mipmap }) =>
-            image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap),
+        sample,
+        // Null stands for an unpainted area, of which one pixel is enough to upload.
+        sampleBytes: (bytes, size, pixels, sampling) =>
+            disposing((own) => {
+                const image = bytes
+                    ? makeImage(bytes, size, pixels)
+                    : makeImage(new Uint8Array(4), { width: 1, height: 1 }, pixels);
+                return sample(own(image), sampling);
+            }),
         shader(name, uniforms, children) {
             effects[name] = effects[name] ?? required(Skia.RuntimeEffect.Make(SHADERS[name]));
             return effects[name].makeShaderWithChildren(uniforms, children);

@@ -1,6 +1,7 @@
 'worklet';
 import { inflate, intersect } from '../geometry';
-import { imageInfo, PIXELS, required } from './graphics';
+import { imageInfo, PIXELS } from './pixelFormats';
+import { required } from './skiaObjects';
 
 export const TARGET_PATCH_RADIUS = 2;
 

@@ -1,5 +1,5 @@
 'worklet';
-import { PIXELS, SAMPLING } from './graphics';
+import { PIXELS, SAMPLING } from './pixelFormats';
 import { SEGMENTS_PER_PASS } from './shaders';
 import { rowsReached } from './strokePlan';
 import { PACKED_TILE, renderTileRows } from './tileStack';
@@ -28,13 +28,6 @@ function strokeUniforms({ stroke, outer, fade }, segments, rect, photoRect) {
     );
 }
 
-function samplePacked(graphics, tile, own) {
-    const image = tile
-        ? graphics.makeImage(tile, PACKED_TILE, PIXELS.rgba)
-        : graphics.makeImage(new Uint8Array(4), { width: 1, height: 1 }, PIXELS.rgba);
-    return own(graphics.sample(own(image), SAMPLING.nearest));
-}
-
 // Applies a planned stroke to some of its tiles and returns them as [{ index, tile }].
 // It works from the mask `before` the stroke and keeps what the stroke has done `soFar`, so a
 // stroke can be applied in pieces without building up on itself.
@@ -44,12 +37,14 @@ export function paintTiles(graphics, plan, { before, soFar, photoUnder }) {
 
     function jobFor({ index, rect, tile }, segments) {
         const makeShader = (own) => {
+            const packed = (bytes) =>
+                own(graphics.sampleBytes(bytes, PACKED_TILE, PIXELS.rgba, SAMPLING.nearest));
             const photo = photoUnder(rect);
-            const base = samplePacked(graphics, before.tiles[index], own);
+            const base = packed(before.tiles[index]);
             return graphics.shader('stroke', strokeUniforms(plan, segments, rect, photo.rect), [
                 own(graphics.sample(photo.image, SAMPLING.nearest)),
                 base,
-                tile === before.tiles[index] ? base : samplePacked(graphics, tile, own),
+                tile === before.tiles[index] ? base : packed(tile),
             ]);
         };
         return { ...rowsReached(segments, rect, plan.outer), width: rect.width, tile, makeShader };

@@ -1,9 +1,10 @@
 'worklet';
 import { TILE } from '../mask';
-import { disposing, SURFACE_SIZE } from './graphics';
+import { SURFACE_SIDE } from './graphics';
+import { disposing } from './skiaObjects';
 
 export const PACKED_TILE = { width: TILE / 4, height: TILE };
-export const TILES_PER_READ = SURFACE_SIZE.height / TILE;
+export const TILES_PER_READ = SURFACE_SIDE / TILE;
 
 // Draws a strip of packed mask rows for each job, one under another, and reads many back at once.
 // A job is { tile, top, count, width, makeShader(own) }. It gives its tile with those rows new.

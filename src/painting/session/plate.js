@@ -1,5 +1,6 @@
 import { boundsOf } from '../geometry';
-import { disposing, PIXELS, SAMPLING } from '../gpu/graphics';
+import { PIXELS, SAMPLING } from '../gpu/pixelFormats';
+import { disposing } from '../gpu/skiaObjects';
 import { meanColor, TARGET_PATCH_RADIUS } from '../gpu/meanColor';
 import { paintTiles } from '../gpu/paintTiles';
 import { planStroke } from '../gpu/strokePlan';

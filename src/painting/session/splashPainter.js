@@ -1,8 +1,7 @@
 import { boundsOf } from '../geometry';
-import { disposing, PIXELS } from '../gpu/graphics';
+import { PIXELS } from '../gpu/pixelFormats';
+import { disposing } from '../gpu/skiaObjects';
 import { TILE, tileArea, tilesUnder } from '../mask';
-
-const UNPAINTED = new Uint8Array(1);
 
 // Draws a photo in grey, with color where a mask of the same size allows it.
 // A tile's paint is kept until the tile changes, so a frame uploads only what is new.
@@ -14,10 +13,11 @@ export function createSplashPainter(graphics, image, sampling) {
         if (known?.tile === tile) return known.paint;
         known?.paint.dispose();
         const paint = disposing((own) => {
-            const side = tile ? TILE : 1;
-            const size = { width: side, height: side };
-            const mask = own(graphics.makeImage(tile ?? UNPAINTED, size, PIXELS.alpha));
-            const children = [image, mask].map((source) => own(graphics.sample(source, sampling)));
+            const square = { width: TILE, height: TILE };
+            const children = [
+                own(graphics.sample(image, sampling)),
+                own(graphics.sampleBytes(tile, square, PIXELS.alpha, sampling)),
+            ];
             return graphics.paintWith(own(graphics.shader('splash', [area.x, area.y], children)));
         });
         paints.set(index, { tile, paint });

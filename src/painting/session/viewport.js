@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { MAX_PREVIEW_REDUCTION } from '../gpu/shaders';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 
 // A view is a zoom and the image point at the canvas's centre. It holds nothing of the canvas,
 // which is why rotation keeps it.
