@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAnnouncement from '../hooks/useAnnouncement';
-import { palette } from '../styles/theme';
+import { CLEAR_OF_ACTION_BAR, palette } from '../styles/theme';
 import Words from './Words';
 
 export default function Toast({ message }) {
     useAnnouncement(message);
     return (
-        <View role="alert" style={[styles.toast, { bottom: useSafeAreaInsets().bottom + 112 }]}>
+        <View
+            role="alert"
+            style={[styles.toast, { bottom: useSafeAreaInsets().bottom + CLEAR_OF_ACTION_BAR }]}
+        >
             <Words kind="label">{message}</Words>
         </View>
     );

@@ -1,7 +1,9 @@
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
+import plugShaderLeak from './browser/plugShaderLeak';
 
 export function createRaster(Skia) {
     const { CanvasKit } = globalThis;
+    plugShaderLeak(CanvasKit);
     return {
         // Skia's own offscreen surface rebuilds its mipmaps after every draw, which is slow.
         makeSurface(width, height) {

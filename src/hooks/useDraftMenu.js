@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotices } from '../components/NoticeContext';
 import { deleteDraft } from '../drafts/deleteDraft';
-import { fonts, palette } from '../styles/theme';
+import { CLEAR_OF_ACTION_BAR, fonts, palette } from '../styles/theme';
 
 const CONFIRMATION = {
     title: 'Delete this draft?',
@@ -34,7 +34,7 @@ export default function useDraftMenu(onDeleted) {
                 // The touched view's tag, which an iPad's popover points at.
                 anchor: event.nativeEvent.target,
                 destructiveColor: palette.danger,
-                containerStyle: { ...styles.sheet, marginBottom: bottom + 24 },
+                containerStyle: { ...styles.sheet, marginBottom: bottom + CLEAR_OF_ACTION_BAR },
                 titleTextStyle: styles.title,
                 textStyle: styles.option,
             },

@@ -22,6 +22,7 @@ export const palette = {
 export const fonts = { regular: 'DMSans_400Regular', bold: 'DMSans_700Bold' };
 
 export const TOUCH_TARGET = 48;
+export const CLEAR_OF_ACTION_BAR = 112;
 
 export const common = StyleSheet.create({
     fill: { flex: 1 },
