@@ -1,5 +1,7 @@
 import Problem from '../utilities/Problem';
 
+export const CANNOT_OPEN = "This photo can't be opened";
+
 export const tooManyPixels = ({ width, height }) =>
     new Problem(
         'Photo is larger than 20 MP',
@@ -13,7 +15,7 @@ export const sideTooLong = () =>
     );
 
 export const unreadablePhoto = () =>
-    new Problem("This photo can't be opened", 'The file is damaged, or is not a photo.');
+    new Problem(CANNOT_OPEN, 'The file is damaged, or is not a photo.');
 
 export const lowStorage = () =>
     new Problem(

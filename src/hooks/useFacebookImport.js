@@ -4,6 +4,7 @@ import SourceError from '../api/SourceError';
 import { useNotices } from '../components/NoticeContext';
 import scratchFiles from '../device/scratchFiles';
 import { createDraft, requireFreeSpace } from '../drafts/import/createDraft';
+import { CANNOT_OPEN } from '../drafts/problems';
 import useOneAtATime from './useOneAtATime';
 
 async function importPhoto(photo) {
@@ -28,7 +29,7 @@ export default function useFacebookImport(onImported) {
             } catch (error) {
                 if (error instanceof SourceError)
                     failure = { message: error.message, onRetry: () => startImport(photo) };
-                else explain(error, "This photo can't be opened");
+                else explain(error, CANNOT_OPEN);
             }
             setStatus({ failure });
         });

@@ -3,6 +3,7 @@ import { useNotices } from '../components/NoticeContext';
 import photoPicker from '../device/photoPicker';
 import scratchFiles from '../device/scratchFiles';
 import { createDraft } from '../drafts/import/createDraft';
+import { CANNOT_OPEN } from '../drafts/problems';
 import Problem from '../utilities/Problem';
 import useOneAtATime from './useOneAtATime';
 
@@ -35,7 +36,7 @@ export default function useLibraryImport(onImported) {
                     setIsImporting(true);
                     onImported(await createDraft('library', picked));
                 } catch (error) {
-                    explain(error, "This photo can't be opened");
+                    explain(error, CANNOT_OPEN);
                 } finally {
                     setIsImporting(false);
                 }

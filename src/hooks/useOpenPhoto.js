@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useNotices } from '../components/NoticeContext';
+import { CANNOT_OPEN } from '../drafts/problems';
 
 // Keeps what `open()` resolves to, a draft or the practice photo, open for as long as the screen
 // is. Null until then. If the photo cannot be shown at all, the user is told and `leave` called.
@@ -9,7 +10,7 @@ export default function useOpenPhoto(open, leave) {
     const { explain } = useNotices();
 
     const report = useEffectEvent((error, canGoOn) => {
-        explain(error, canGoOn ? 'That step could not be shown' : "This photo can't be opened");
+        explain(error, canGoOn ? 'That step could not be shown' : CANNOT_OPEN);
         if (!canGoOn) leave();
     });
 

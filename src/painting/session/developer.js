@@ -10,9 +10,9 @@ export function createDeveloper({ graphics, darkroom, replay, display }) {
     let unclaimed = null;
 
     async function developMask(plate, position, cursor, checkpoint) {
-        const exact = plate.exactPositions();
-        if (exact.includes(position)) return;
-        const since = minBy(exact.filter(replay.holds), (at) => Math.abs(at - position)) ?? null;
+        if (plate.isExactAt(position)) return;
+        const known = plate.exactPositions().filter(replay.holds);
+        const since = minBy(known, (at) => Math.abs(at - position)) ?? null;
         const changes = await darkroom.previewMask(plate.frame, position, since);
         checkpoint();
         plate.putExact({ position, since, changes, cursor });
@@ -41,7 +41,7 @@ export function createDeveloper({ graphics, darkroom, replay, display }) {
                 redraw();
             }
             for (const plate of display.plates()) {
-                if (plate.exactPositions().includes(cursor)) continue;
+                if (plate.isExactAt(cursor)) continue;
                 await developMask(plate, cursor, cursor, checkpoint);
                 plate.show(cursor);
                 redraw();

@@ -21,6 +21,8 @@ export function createPlate(graphics, frame, pixels) {
     let shown = blankMask(frame);
     let sketch = null;
 
+    const isExactAt = (position) => exactMasks.has(shelf.get(position));
+
     // `placement` is where the whole photo lies on the canvas.
     function drawWith(splash, canvas, placement) {
         const pointsPerPixel = placement.scale / frame.scale;
@@ -36,7 +38,8 @@ export function createPlate(graphics, frame, pixels) {
         frame,
         forgetAfter: shelf.forgetAfter,
         holds: (position) => Boolean(shelf.get(position)),
-        exactPositions: () => shelf.positions().filter((at) => exactMasks.has(shelf.get(at))),
+        isExactAt,
+        exactPositions: () => shelf.positions().filter(isExactAt),
         putExact({ position, since, changes, cursor }) {
             const mask = withTiles(since === null ? blankMask(frame) : shelf.get(since), changes);
             exactMasks.add(mask);

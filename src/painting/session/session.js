@@ -49,7 +49,7 @@ export function createSession({ graphics, darkroom, photo, journal, onFault }) {
 
     function isBehind() {
         const { cursor } = store.get();
-        const isSketch = (plate) => !plate.exactPositions().includes(cursor);
+        const isSketch = (plate) => !plate.isExactAt(cursor);
         return (
             !display.hasCanvas() ||
             !replay.holds(cursor) ||
