@@ -11,7 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashPage from './src/components/CrashPage';
 import { ICON_FONT } from './src/components/Icon';
-import { NoticeProvider } from './src/components/NoticeContext';
+import { NoticeProvider } from './src/components/NoticeProvider';
 import EditorScreen from './src/screens/Editor';
 import FacebookAlbumsScreen from './src/screens/FacebookAlbums';
 import FacebookPhotosScreen from './src/screens/FacebookPhotos';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useNetworkState } from 'expo-network';
 import { View } from 'react-native';
 import { isFacebookAvailable, signInStatus, signOut } from '../api/facebookAccess';
+import useNotices from '../hooks/useNotices';
 import useStore from '../hooks/useStore';
 import { common } from '../styles/theme';
-import { useNotices } from './NoticeContext';
 import PageMessage from './PageMessage';
 import TitleBand from './TitleBand';
 

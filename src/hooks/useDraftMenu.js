@@ -1,9 +1,9 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useNotices } from '../components/NoticeContext';
 import { deleteDraft } from '../drafts/deleteDraft';
 import { CLEAR_OF_ACTION_BAR, fonts, palette } from '../styles/theme';
+import useNotices from './useNotices';
 
 const CONFIRMATION = {
     title: 'Delete this draft?',

@@ -1,10 +1,10 @@
 import throttle from 'lodash/throttle';
 import { useState } from 'react';
-import { useNotices } from '../components/NoticeContext';
 import photoLibrary from '../device/photoLibrary';
 import sharePicture from '../device/shareSheet';
 import pictureName from '../utilities/pictureName';
 import Problem from '../utilities/Problem';
+import useNotices from './useNotices';
 import useOneAtATime from './useOneAtATime';
 
 const PROGRESS_MS = 250;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import photoSource from '../api/photoSource';
 import SourceError from '../api/SourceError';
-import { useNotices } from '../components/NoticeContext';
 import scratchFiles from '../device/scratchFiles';
 import { createDraft, requireFreeSpace } from '../drafts/import/createDraft';
 import { CANNOT_OPEN } from '../drafts/problems';
+import useNotices from './useNotices';
 import useOneAtATime from './useOneAtATime';
 
 async function importPhoto(photo) {

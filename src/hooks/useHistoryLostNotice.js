@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useNotices } from '../components/NoticeContext';
+import useNotices from './useNotices';
 
 const NOTICE = {
     title: 'This draft’s undo history was lost',

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useNotices } from '../components/NoticeContext';
 import { askBeforeUnload } from '../device/browserEvents';
+import useNotices from './useNotices';
 import useOneAtATime from './useOneAtATime';
 
 const UNSAVED = {

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useNotices } from '../components/NoticeContext';
 import photoPicker from '../device/photoPicker';
 import scratchFiles from '../device/scratchFiles';
 import { createDraft } from '../drafts/import/createDraft';
 import { CANNOT_OPEN } from '../drafts/problems';
 import Problem from '../utilities/Problem';
+import useNotices from './useNotices';
 import useOneAtATime from './useOneAtATime';
 
 async function pickPhoto() {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { useNotices } from '../components/NoticeContext';
 import { CANNOT_OPEN } from '../drafts/problems';
+import useNotices from './useNotices';
 
 // Keeps what `open()` resolves to, a draft or the practice photo, open for as long as the screen
 // is. Null until then. If the photo cannot be shown at all, the user is told and `leave` called.

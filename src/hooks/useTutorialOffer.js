@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useNotices } from '../components/NoticeContext';
 import { changeSettings, readSettings } from '../device/settings';
+import useNotices from './useNotices';
 
 const OFFER = {
     title: 'New to Smart Mode?',

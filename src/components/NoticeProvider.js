@@ -1,12 +1,11 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
+import { NoticeContext } from '../hooks/useNotices';
 import Problem from '../utilities/Problem';
 import QuestionDialog from './QuestionDialog';
 import Toast from './Toast';
 
 const TOAST_MS = 3500;
-
-const NoticeContext = createContext(null);
 
 export function NoticeProvider({ children }) {
     const [questions, setQuestions] = useState([]);
@@ -50,5 +49,3 @@ export function NoticeProvider({ children }) {
         </NoticeContext>
     );
 }
-
-export const useNotices = () => useContext(NoticeContext);
