@@ -1,6 +1,6 @@
 import files from '../device/files';
 import keyValue from '../device/keyValue';
-import { withClaim } from './claim';
+import { withDraftLocked } from './draftLock';
 import { folderOf, LABEL_NAME, pathOf, recordKey, strokesKey } from './format';
 
 export async function removeStrokes(id) {
@@ -17,5 +17,5 @@ export async function eraseDraft(id) {
 }
 
 export function deleteDraft(id) {
-    return withClaim(id, () => eraseDraft(id));
+    return withDraftLocked(id, () => eraseDraft(id));
 }

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import orderBy from 'lodash/orderBy';
 import files from '../device/files';
 import keyValue from '../device/keyValue';
-import { withClaim } from './claim';
+import { withDraftLocked } from './draftLock';
 import { FORMAT_VERSION, INDEX_KEY, recordKey, ROOT_FOLDER } from './format';
 import { readDraft } from './record';
 import { readOrRecover } from './recovery';
@@ -25,11 +25,14 @@ export async function listDrafts() {
     for (const id of difference(await files.list(ROOT_FOLDER), ids)) {
         // A folder that another tab is working on, or that cannot be settled now, waits.
         const unsettled = { id, condition: 'missing' };
-        found.push(await withClaim(id, () => readOrRecover(id)).catch(() => unsettled));
+        found.push(await withDraftLocked(id, () => readOrRecover(id)).catch(() => unsettled));
     }
 
     const present = found.filter(({ condition }) => condition !== 'missing');
     const drafts = orderBy(present, ({ record }) => record?.updatedAt ?? '', 'desc');
     await refreshIndex(drafts.map(({ id }) => id));
-    return drafts;
+    return drafts.map((draft) => ({
+        ...draft,
+        isThumbnailStale: draft.record?.thumbnailPath === null,
+    }));
 }

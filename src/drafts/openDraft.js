@@ -1,9 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import files from '../device/files';
 import pixelEngine from '../device/pixelEngine';
 import { createSession } from '../painting/session/session';
-import { claimDraft } from './claim';
-import { readHeader } from './import/header';
+import { lockDraft } from './draftLock';
 import { openDraftJournal } from './journal/draftJournal';
 import { openPracticeJournal } from './journal/practiceJournal';
 import { damagedDraft, deletedDraft, newerDraft } from './problems';
@@ -14,7 +12,7 @@ const REFUSALS = { damaged: damagedDraft, newer: newerDraft, missing: deletedDra
 
 // `load` opens a photo in the darkroom and gives { photo, journal } and anything else of use.
 async function openForEditing(id, onFault, load) {
-    const release = await claimDraft(id);
+    const release = await lockDraft(id);
     const finish = () => darkroom.closePhoto().finally(release);
     try {
         const loaded = await load();
@@ -38,10 +36,10 @@ export function openDraft(id, onFault) {
     return openForEditing(id, onFault, async () => {
         const { condition, record } = await readOrRecover(id);
         if (!record) throw REFUSALS[condition]();
-        const jpeg = await files.read(record.originalPath);
-        const photo = jpeg && !readHeader(jpeg).isCutOff && (await darkroom.openPhoto(id, jpeg));
+        const journal = await openDraftJournal(record);
+        const photo = await darkroom.openPhoto(id, await journal.readPhoto());
         if (photo?.width !== record.width || photo.height !== record.height) throw damagedDraft();
-        return { record, photo, journal: await openDraftJournal(record) };
+        return { record, photo, journal };
     });
 }
 
@@ -50,6 +48,6 @@ export function openPractice(jpeg, onFault) {
     const id = randomUUID();
     return openForEditing(id, onFault, async () => ({
         photo: await darkroom.openPhoto(id, jpeg),
-        journal: openPracticeJournal(),
+        journal: await openPracticeJournal(jpeg),
     }));
 }

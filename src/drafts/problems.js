@@ -43,3 +43,15 @@ export const openElsewhere = () =>
         'This draft is open in another tab',
         'Close it there first, so that no work is overwritten.',
     );
+
+export const notSaving = () =>
+    new Problem(
+        'Your changes are not being saved',
+        'Free up some storage and Lonehue will catch up.',
+    );
+
+export const historyLost = () =>
+    new Problem(
+        'This draft’s undo history was lost',
+        'Your picture was recovered as it last looked. You can keep painting, and undo from here on.',
+    );

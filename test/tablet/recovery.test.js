@@ -174,7 +174,7 @@ test('on a full disk the work is kept, and is stored by itself once there is roo
     expect(await editor.journal.flush()).toBe(false);
 
     tablet.makeRoom();
-    await until(editor.journal.status, ({ isFailing }) => !isFailing);
+    await until(editor.journal.status, ({ failure }) => !failure);
     const reopened = await reopen(id);
     expect(reopened.position()).toEqual({ cursor: 25, strokeCount: 25 });
     expect(digest(await reopened.mask())).toBe(unsaved);

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import files from '../../device/files';
 import pixelEngine from '../../device/pixelEngine';
 import scratchFiles from '../../device/scratchFiles';
-import { withClaim } from '../claim';
+import { withDraftLocked } from '../draftLock';
 import { eraseDraft } from '../deleteDraft';
 import { lowStorage } from '../problems';
 import { newRecord, writeLabel, writeRecord } from '../record';
@@ -40,7 +40,7 @@ export async function createDraft(source, { uri, name, ref }) {
     try {
         await requireFreeSpace();
         const id = randomUUID();
-        return await withClaim(id, async () => {
+        return await withDraftLocked(id, async () => {
             const { jpeg, width, height } = await prepareOriginal(id, uri);
             const now = new Date();
             const label = {

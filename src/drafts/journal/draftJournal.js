@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import debounce from 'lodash/debounce';
 import findLast from 'lodash/findLast';
 import files from '../../device/files';
-import { damagedDraft } from '../problems';
+import { readHeader } from '../import/header';
+import { damagedDraft, historyLost } from '../problems';
 import { readLabel, writeLabel, writeRecord } from '../record';
 import { openCacheFiles } from './cacheFiles';
 import { openStrokePages } from './strokePages';
@@ -62,6 +63,7 @@ export async function openDraftJournal(storedRecord) {
         queue.push(() => pages.rewritePageOf(unrecorded.cursor));
         queueUpdate(unrecorded);
     }
+    if (record.historyLost) queue.status.set({ loss: historyLost() });
     if (record.historyLost) queueUpdate({ historyLost: false });
     queue.attempt(removeAbandoned);
     queue.attempt(async () => (await readLabel(record.id)).id === record.id || writeLabel(record));
@@ -69,6 +71,12 @@ export async function openDraftJournal(storedRecord) {
     return {
         opened: { cursor: record.cursor, strokeCount: record.strokeCount, brush: record.brush },
         status: queue.status,
+        async readPhoto() {
+            const jpeg = await files.read(record.originalPath);
+            if (!jpeg || readHeader(jpeg).isCutOff) throw damagedDraft();
+            return jpeg;
+        },
+        setTarget() {},
 
         append(drawn) {
             const stroke = { id: randomUUID(), draftId: record.id, ...drawn };
@@ -86,22 +94,28 @@ export async function openDraftJournal(storedRecord) {
         setBrush: saveBrush,
         strokeAt: async (seq) => unwrittenAt(seq) ?? pages.read(seq),
 
-        nearestMask: caches.nearest,
-        hasMask: async (kind, position) => caches.has(kind, position, await strokeIdAt(position)),
-        // Null if there is no good one. At position 0 that means a blank start.
-        async readMask(position) {
-            if (position > 0) return caches.read(position, await strokeIdAt(position));
-            return record.startMaskPath && files.read(record.startMaskPath);
+        caches: {
+            nearestMask: caches.nearest,
+            hasMask: async (kind, position) =>
+                caches.has(kind, position, await strokeIdAt(position)),
+            // Null if there is no good one. At position 0 that means a blank start.
+            async readMask(position) {
+                if (position > 0) return caches.read(position, await strokeIdAt(position));
+                return record.startMaskPath && files.read(record.startMaskPath);
+            },
+            discardMask(position) {
+                if (position === 0) throw damagedDraft();
+                caches.remove((file) => file.position === position);
+            },
+            async keepMask(kind, position, png) {
+                const strokeId = await strokeIdAt(position);
+                return queue.attempt(() => replaceFile({ kind, position, strokeId }, png));
+            },
+            hasThumbnail: async () => false,
+            readThumbnail: async () => null,
+            keepThumbnail: (position, jpeg) =>
+                queue.attempt(() => replaceFile({ kind: 'thumbnail' }, jpeg)),
         },
-        discardMask(position) {
-            if (position === 0) throw damagedDraft();
-            caches.remove((file) => file.position === position);
-        },
-        async keepMask(kind, position, png) {
-            const strokeId = await strokeIdAt(position);
-            return queue.attempt(() => replaceFile({ kind, position, strokeId }, png));
-        },
-        keepThumbnail: (jpeg) => queue.attempt(() => replaceFile({ kind: 'thumbnail' }, jpeg)),
 
         // Resolves to whether every change is stored.
         flush() {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from '../../utilities/store';
+import { notSaving } from '../problems';
 
 const RETRY_MS = 2000;
 
@@ -7,7 +8,7 @@ const RETRY_MS = 2000;
 // what is stored is always a state that the user has been in.
 export function createWriteQueue() {
     const disk = new Mutex();
-    const status = createStore({ isFailing: false });
+    const status = createStore({ failure: null, loss: null });
     const pending = [];
     let retry = null;
 
@@ -21,7 +22,7 @@ export function createWriteQueue() {
         } catch {
             retry = setTimeout(flush, RETRY_MS);
         }
-        status.set({ isFailing: pending.length > 0 });
+        status.set({ failure: pending.length > 0 ? (status.get().failure ?? notSaving()) : null });
         return pending.length === 0;
     }
 

@@ -11,7 +11,7 @@ export function createCacheKeeper({ journal, replay, display }) {
         if (!camera || !isThumbnailStale || !display.canShowWhole(cursor)) return;
         isThumbnailStale = false;
         const jpeg = await camera.capture(display.drawWhole).catch(() => null);
-        if (!jpeg || !(await journal.keepThumbnail(jpeg))) isThumbnailStale = true;
+        if (!jpeg || !(await journal.keepThumbnail(cursor, jpeg))) isThumbnailStale = true;
     }
 
     async function storeMasks(cursor, checkpoint) {

@@ -23,9 +23,9 @@ export function createSession({ graphics, darkroom, photo, journal, onFault }) {
     });
     const line = createWorkLine();
     const display = createDisplay(graphics, photo);
-    const replay = createReplay(darkroom, journal);
+    const replay = createReplay(darkroom, { ...journal.caches, strokeAt: journal.strokeAt });
     const developer = createDeveloper({ graphics, darkroom, replay, display });
-    const caches = createCacheKeeper({ journal, replay, display });
+    const caches = createCacheKeeper({ journal: journal.caches, replay, display });
     const canvas = createCanvasInput(
         { photo, display, darkroom },
         { tools, record, pause, resume },
