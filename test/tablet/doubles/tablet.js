@@ -35,6 +35,7 @@ function createTablet() {
                 shared: [],
                 reads: [],
                 bytesWritten: 0,
+                skiaCounts: { objects: 0, readBacks: 0, decodes: 0 },
             });
             tablet.makeRoom();
         },

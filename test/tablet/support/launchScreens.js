@@ -3,7 +3,7 @@ import { decode } from '../../support/pictures';
 import { tablet } from '../doubles/tablet';
 
 const CANVAS = { width: 160, height: 100 };
-const TOUCH_EVENTS = { down: 1, up: 3 };
+const TOUCH_EVENTS = { down: 1, move: 2, up: 3 };
 
 // The testing library is loaded anew inside tests, where it cannot add hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -48,6 +48,17 @@ export default async function launchScreens() {
     const wait = (ms) => act(() => sleep(ms));
     const settled = () =>
         waitFor(() => expect(screen.getByLabelText('Photo canvas').props['aria-busy']).toBe(false));
+    // Resolves once the frame that follows has been drawn.
+    const finger = (action, point) =>
+        act(async () => {
+            DeviceEventEmitter.emit('onGestureHandlerEvent', {
+                handlerTag: getByGestureTestId('canvas-touches').handlerTag,
+                eventType: TOUCH_EVENTS[action],
+                changedTouches: [{ id: 0, ...point }],
+            });
+            await sleep(16);
+            await new Promise(requestAnimationFrame);
+        });
     await screen.findByText('Lonehue', { includeHiddenElements: true });
     await waitFor(() => expect(screen.queryByText('Loading drafts…')).toBeNull());
 
@@ -67,21 +78,19 @@ export default async function launchScreens() {
                 AppState.currentState = state;
                 stateListeners.forEach((listener) => listener(state));
             }),
-        async layOutCanvas() {
+        async layOutCanvas(layout = CANVAS) {
             fireEvent(await screen.findByLabelText('Photo canvas'), 'layout', {
-                nativeEvent: { layout: CANVAS },
+                nativeEvent: { layout },
             });
             await settled();
         },
+        finger,
         async touch(point) {
-            const { handlerTag } = getByGestureTestId('canvas-touches');
-            for (const eventType of [TOUCH_EVENTS.down, TOUCH_EVENTS.up]) {
-                const event = { handlerTag, eventType, changedTouches: [{ id: 0, ...point }] };
-                await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
-                await wait(50);
-            }
+            await finger('down', point);
+            await finger('up', point);
             await settled();
         },
+        slide: (name, value) => fireEvent(screen.getByLabelText(name), 'valueChange', value),
         async colorsAt(...points) {
             await settled();
             await wait(50);
