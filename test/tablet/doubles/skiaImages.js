@@ -1,5 +1,6 @@
 // On tablets an image from a file is decoded anew for each use, and no surface has a color space.
 // So a Display P3 photo keeps its own numbers, unless it is drawn through a picture's shader.
+import { JsiSkAnimatedImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkAnimatedImage';
 import { JsiSkImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImage';
 import { JsiSkImageFactory } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImageFactory';
 import { JsiSkPictureRecorder } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkPictureRecorder';
@@ -57,6 +58,11 @@ JsiSkImageFactory.prototype.MakeImageFromEncoded = function lazyImage(data) {
 JsiSkImage.prototype.makeNonTextureImage = function () {
     const { ref } = this;
     return decodedImage((profiled.get(ref) ?? ref).clone());
+};
+
+JsiSkAnimatedImage.prototype.getCurrentFrame = function () {
+    const image = this.ref.makeImageAtCurrentFrame();
+    return image && decodedImage(image);
 };
 
 // A picture is recorded twice. The second, with the images' profiles, serves for its shader.
