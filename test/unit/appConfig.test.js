@@ -14,6 +14,19 @@ test('tablets and both orientations are on', () => {
     expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('unspecified');
 });
 
+// Without a scene, a build from Xcode 27 stops at launch. With two, the picker, share sheet and
+// sign-in, which all present on the key window, could open in the wrong one.
+test('iOS starts the app in one scene', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+        UIApplicationSupportsMultipleScenes: false,
+        UISceneConfigurations: {
+            UIWindowSceneSessionRoleApplication: [
+                { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+            ],
+        },
+    });
+});
+
 test('iOS asks only about photos, in our own words', () => {
     const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(texts)).toEqual({
