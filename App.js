@@ -12,11 +12,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashPage from './src/components/CrashPage';
 import { ICON_FONT } from './src/components/Icon';
 import { NoticeProvider } from './src/components/NoticeProvider';
+import TapShield from './src/components/TapShield';
 import EditorScreen from './src/screens/Editor';
 import FacebookAlbumsScreen from './src/screens/FacebookAlbums';
 import FacebookPhotosScreen from './src/screens/FacebookPhotos';
 import HomeScreen from './src/screens/Home';
 import TutorialScreen from './src/screens/Tutorial';
+import { shieldLastTouch } from './src/utilities/lastTouch';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -33,35 +35,40 @@ export default function App() {
         <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
             <SafeAreaProvider>
                 <StatusBar style="light" />
-                <ErrorBoundary FallbackComponent={CrashPage}>
-                    <ActionSheetProvider>
-                        <NoticeProvider>
-                            <NavigationContainer documentTitle={PAGE_TITLE}>
-                                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                                    <Stack.Screen name="Home" component={HomeScreen} />
-                                    <Stack.Screen
-                                        name="Editor"
-                                        component={EditorScreen}
-                                        options={PAINTING}
-                                    />
-                                    <Stack.Screen
-                                        name="Tutorial"
-                                        component={TutorialScreen}
-                                        options={PAINTING}
-                                    />
-                                    <Stack.Screen
-                                        name="FacebookAlbums"
-                                        component={FacebookAlbumsScreen}
-                                    />
-                                    <Stack.Screen
-                                        name="FacebookPhotos"
-                                        component={FacebookPhotosScreen}
-                                    />
-                                </Stack.Navigator>
-                            </NavigationContainer>
-                        </NoticeProvider>
-                    </ActionSheetProvider>
-                </ErrorBoundary>
+                <TapShield>
+                    <ErrorBoundary FallbackComponent={CrashPage}>
+                        <ActionSheetProvider>
+                            <NoticeProvider>
+                                <NavigationContainer
+                                    documentTitle={PAGE_TITLE}
+                                    onStateChange={shieldLastTouch}
+                                >
+                                    <Stack.Navigator screenOptions={{ headerShown: false }}>
+                                        <Stack.Screen name="Home" component={HomeScreen} />
+                                        <Stack.Screen
+                                            name="Editor"
+                                            component={EditorScreen}
+                                            options={PAINTING}
+                                        />
+                                        <Stack.Screen
+                                            name="Tutorial"
+                                            component={TutorialScreen}
+                                            options={PAINTING}
+                                        />
+                                        <Stack.Screen
+                                            name="FacebookAlbums"
+                                            component={FacebookAlbumsScreen}
+                                        />
+                                        <Stack.Screen
+                                            name="FacebookPhotos"
+                                            component={FacebookPhotosScreen}
+                                        />
+                                    </Stack.Navigator>
+                                </NavigationContainer>
+                            </NoticeProvider>
+                        </ActionSheetProvider>
+                    </ErrorBoundary>
+                </TapShield>
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import useTapShield from '../hooks/useTapShield';
 import { common, palette, TOUCH_TARGET } from '../styles/theme';
 import Icon from './Icon';
 import Words from './Words';
@@ -11,6 +12,8 @@ const TONES = {
 
 export default function FilledButton({ label, icon, tone = 'main', disabled, onPress }) {
     const { fill, text } = TONES[tone];
+    // Such as Retry, which gives its place to the photos that it loads.
+    useTapShield(label);
     return (
         <Pressable
             role="button"

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import ModalLayer from '../device/ModalLayer';
+import useTapShield from '../hooks/useTapShield';
 import { common } from '../styles/theme';
 
 // Covers the screen. A touch beside its content dismisses it.
 export default function Overlay({ label, backdrop, style, onDismiss, children }) {
+    useTapShield(label);
     return (
         <ModalLayer label={label} onDismiss={onDismiss}>
             <View style={[common.fill, style]}>

@@ -25,7 +25,16 @@ export default class Fingers {
         return this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
     }
 
-    down = (...points) => this.send('touchStart', points);
+    // A deliberate touch, which is never the second half of a double tap.
+    async down(...points) {
+        const expression = `${JSON.stringify(points)}.some(({ x, y }) =>
+            document.elementFromPoint(x, y)?.dataset.testid === 'tap-shield')`;
+        while ((await this.devTools.send('Runtime.evaluate', { expression })).result.value) {
+            await sleep(50);
+        }
+        await this.send('touchStart', points);
+    }
+
     move = (...points) => this.send('touchMove', points);
     lift = () => this.send('touchEnd', []);
 

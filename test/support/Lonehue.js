@@ -20,10 +20,31 @@ export default class Lonehue {
         this.tiles = page.getByRole('button', { name: /^Draft/ });
     }
 
+    skippedMs = 0;
     button = (name) => this.page.getByRole('button', { name, exact: true });
     dialog = (name) => this.page.getByRole('dialog', { name });
     tap = (name) => this.button(name).tap();
+    unshielded = () => this.page.getByTestId('tap-shield').waitFor({ state: 'detached' });
     chooseMode = (name) => this.page.getByRole('radio', { name }).tap();
+
+    // No time passes in the page during `act`, however slow the machine is.
+    async atOnce(act) {
+        await this.unshielded();
+        await this.page.clock.pauseAt(Date.now() + (this.skippedMs += 60_000));
+        await act();
+        await this.page.clock.resume();
+    }
+
+    // The second tap comes as soon as `hasChanged` resolves, a little beside the first.
+    async doubleTap(locator, hasChanged) {
+        const { x, y } = centreOf(await locator.boundingBox());
+        await this.atOnce(async () => {
+            await this.page.touchscreen.tap(x, y);
+            await hasChanged();
+            await this.page.touchscreen.tap(x + 6, y - 5);
+        });
+        await this.unshielded();
+    }
 
     async atHome() {
         await this.button('New from Library').waitFor();
