@@ -1,4 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { inTurns, slicesOf } from './inTurns';
+import { throwStorageError } from './StorageError';
+
+const SLICE_BYTES = 262_144;
 
 // Paths are relative, because iOS moves the document folder between starts.
 const fileAt = (path) => new File(Paths.document, path);
@@ -8,12 +12,21 @@ export function removeIfPresent(entry) {
     if (entry.exists) entry.delete();
 }
 
-export function writeWhole(file, bytes) {
+async function writeInSlices(file, bytes) {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
     try {
-        file.parentDirectory.create({ intermediates: true, idempotent: true });
-        file.write(bytes);
-        // Android does not report a write that a full disk cut short.
-        if (file.size !== bytes.length) throw new Error('The device’s storage is full.');
+        await inTurns(slicesOf(bytes, SLICE_BYTES), (slice) => handle.writeBytes(slice));
+    } finally {
+        handle.close();
+    }
+}
+
+// The library writes bytes only synchronously, so a large file goes a slice at a time.
+export async function writeWhole(file, bytes) {
+    try {
+        await writeInSlices(file, bytes);
     } catch (error) {
         removeIfPresent(file);
         throw error;
@@ -22,8 +35,10 @@ export function writeWhole(file, bytes) {
 
 export default {
     // Null for a missing file.
-    read: async (path) => (fileAt(path).exists ? fileAt(path).bytes() : null),
-    write: async (path, bytes) => writeWhole(fileAt(path), bytes),
+    read: async (path) =>
+        fileAt(path).exists ? fileAt(path).bytes().catch(throwStorageError) : null,
+    existing: async (paths) => paths.filter((path) => fileAt(path).exists),
+    write: (path, bytes) => writeWhole(fileAt(path), bytes),
     remove: async (path) => removeIfPresent(fileAt(path)),
     removeFolder: async (path) => removeIfPresent(folderAt(path)),
     list: async (path) =>

@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import openIndexedStore from './browser/indexedStore';
@@ -9,6 +10,7 @@ const askToKeepStorage = once(() => navigator.storage.persist());
 
 export default {
     read: store.read,
+    existing: async (paths) => intersection(paths, await store.keys('')),
     write(path, bytes) {
         askToKeepStorage();
         return store.write(path, bytes);

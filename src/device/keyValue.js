@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { throwStorageError } from './StorageError';
 
 // iOS keeps shorter values in one shared manifest, and deletes a longer value's own file before
 // the manifest is saved. Padded, every value has its own file and is replaced atomically.
@@ -9,15 +10,15 @@ const MANIFEST_NUDGE = ['writeFailed', 'true'];
 let hasFailed = false;
 
 export default {
-    // Null for a missing key. Rejects if the stored text is not JSON.
-    read: async (key) => JSON.parse(await AsyncStorage.getItem(key)),
+    // Null for a missing key. Rejects with a SyntaxError if the stored text is not JSON.
+    read: async (key) => JSON.parse(await AsyncStorage.getItem(key).catch(throwStorageError)),
     async write(key, value) {
         const entry = [key, JSON.stringify(value).padEnd(OWN_FILE_LENGTH)];
         try {
             await AsyncStorage.multiSet(hasFailed ? [entry, MANIFEST_NUDGE] : [entry]);
         } catch (error) {
             hasFailed = true;
-            throw error;
+            throwStorageError(error);
         }
     },
     async remove(keys) {

@@ -4,7 +4,7 @@ import scratchFiles from './scratchFiles';
 export default {
     requestAccess: async () => (await requestPermissionsAsync(true)).granted,
     async add(name, jpeg) {
-        const uri = scratchFiles.write(name, jpeg);
+        const uri = await scratchFiles.write(name, jpeg);
         try {
             await Asset.create(uri);
             return 'saved';

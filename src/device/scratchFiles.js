@@ -19,9 +19,9 @@ export default {
             handle.close();
         }
     },
-    write(name, bytes) {
+    async write(name, bytes) {
         const file = scratchFile(name);
-        writeWhole(file, bytes);
+        await writeWhole(file, bytes);
         return file.uri;
     },
     newUri() {

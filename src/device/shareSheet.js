@@ -7,7 +7,7 @@ let lastShared = null;
 // Sending and cancelling look alike from here.
 export default async function sharePicture(name, jpeg, anchor) {
     if (lastShared) scratchFiles.remove(lastShared);
-    lastShared = scratchFiles.write(name, jpeg);
+    lastShared = await scratchFiles.write(name, jpeg);
     await shareAsync(lastShared, { mimeType: 'image/jpeg', UTI: 'public.jpeg', anchor });
     return 'sheetClosed';
 }

@@ -1,11 +1,15 @@
 import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
+import { throwStorageError } from '../StorageError';
+
+// This error means that the browser has lost the value for good.
+const nullIfLost = (error) => (error.name === 'NotReadableError' ? null : throwStorageError(error));
 
 // IndexedDB, because localStorage loses recent writes when the browser is killed.
 export default function openIndexedStore(name) {
     const store = createStore(`lonehue-${name}`, name);
     return {
-        read: async (key) => (await get(key, store)) ?? null,
-        write: (key, value) => set(key, value, store),
+        read: async (key) => (await get(key, store).catch(nullIfLost)) ?? null,
+        write: (key, value) => set(key, value, store).catch(throwStorageError),
         remove: (keys) => delMany(keys, store),
         keys: (prefix) =>
             store('readonly', (objects) =>

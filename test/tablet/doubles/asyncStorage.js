@@ -46,7 +46,7 @@ function remove(key) {
 export default {
     getItem: (key) =>
         nativeCall(() => {
-            tablet.reads.push(key);
+            tablet.read(key);
             const value = failed.get(key) ?? unlisted.get(key) ?? tablet.values.get(key) ?? null;
             if (value?.length > READABLE_BYTES) throw new Error('Row too big for CursorWindow');
             return value;

@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import axios from 'axios';
-import { Platform } from 'react-native';
 import { nativeCall, tablet, thisProcess } from './tablet';
 
 class Entry {
@@ -69,30 +68,35 @@ export class File extends Entry {
     }
 
     bytes() {
-        tablet.reads.push(this.name);
-        return nativeCall(() => new Uint8Array(fs.readFileSync(this.path)));
+        return nativeCall(() => {
+            tablet.read(this.name);
+            return new Uint8Array(fs.readFileSync(this.path));
+        });
     }
 
+    create({ overwrite = false } = {}) {
+        if (this.exists && !overwrite) throw new Error('Destination already exists');
+        tablet.change(thisProcess, { whole: () => fs.writeFileSync(this.path, '') });
+    }
+
+    // iOS throws for a missing file.
     open() {
-        const bytes = fs.readFileSync(this.path);
-        return { readBytes: (length) => new Uint8Array(bytes.subarray(0, length)), close() {} };
-    }
-
-    write(bytes) {
-        try {
-            tablet.change(thisProcess, {
-                bytes: bytes.length,
-                whole: () => fs.writeFileSync(this.path, bytes),
-                part: () => fs.writeFileSync(this.path, bytes.subarray(0, bytes.length / 2)),
-            });
-        } catch (error) {
-            // Android ignores how much of a write went through.
-            if (Platform.OS !== 'android' || !thisProcess.isAlive || !this.exists) throw error;
-        }
+        const contents = fs.readFileSync(this.path);
+        const append = (bytes) => fs.appendFileSync(this.path, bytes);
+        return {
+            readBytes: (length) => new Uint8Array(contents.subarray(0, length)),
+            writeBytes: (bytes) =>
+                tablet.change(thisProcess, {
+                    bytes: bytes.length,
+                    whole: () => append(bytes),
+                    part: () => append(bytes.subarray(0, bytes.length / 2)),
+                }),
+            close() {},
+        };
     }
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 const folderAt = (place) => new Directory(pathToFileURL(place).href);
 

@@ -34,6 +34,7 @@ function createTablet() {
                 library: [],
                 shared: [],
                 reads: [],
+                failsToRead: () => false,
                 bytesWritten: 0,
                 skiaCounts: { objects: 0, readBacks: 0, decodes: 0 },
             });
@@ -74,6 +75,11 @@ function createTablet() {
         },
         discard: () => fs.rmSync(root, { recursive: true, force: true }),
 
+        // Every read of a value or a file comes through here, by its key or name.
+        read(name) {
+            tablet.reads.push(name);
+            if (tablet.failsToRead(name)) throw new Error('Input/output error');
+        },
         // Every change to storage comes through here. `fateOfWrite` decides what becomes of it:
         // 'done', 'failed' (a full disk), 'killedBefore' or 'killedDuring'.
         change(owner, { whole, part = () => {}, bytes = 0 }) {
