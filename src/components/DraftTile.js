@@ -10,6 +10,7 @@ const UNOPENABLE = {
         title: 'Damaged draft',
         caption: 'Touch and hold to delete',
     },
+    unreadable: { icon: 'update', title: 'Draft not loaded', caption: 'Tap to try again' },
     newer: { icon: 'update', title: 'Newer draft', caption: 'Update the app to open it' },
 };
 

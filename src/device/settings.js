@@ -7,6 +7,7 @@ const DEFAULTS = {
     tutorialDone: false,
     tutorialOffered: false,
     facebookSignedIn: false,
+    allShades: false,
 };
 
 const access = new Mutex();

@@ -8,6 +8,8 @@ const turn = new Mutex();
 let waiting = 0;
 let tellHolder = null;
 
+export const isAnyDraftLocked = () => turn.isLocked();
+
 // Takes sole charge of a draft, and resolves to the function that gives it up.
 // `onWanted` is called once, as soon as anything else in this app is waiting for its turn.
 export async function lockDraft(id, onWanted = () => {}) {

@@ -1,17 +1,19 @@
 // The names under which drafts are stored. docs/draft-format.md describes what each holds.
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
+export const isKnownVersion = (version) => version >= 1 && version <= FORMAT_VERSION;
 
 export const INDEX_KEY = 'drafts';
 export const ROOT_FOLDER = 'drafts';
 export const ORIGINAL_NAME = 'original.jpg';
-export const LABEL_NAME = 'label.json';
+export const IDENTITY_NAME = 'label.json';
 
 export const recordKey = (id) => `draft:${id}`;
 export const strokesKey = (id) => `strokes:${id}`;
+export const unwrittenKey = (id) => `lonehue:unwritten:${id}`;
 export const folderOf = (id) => `${ROOT_FOLDER}/${id}`;
 export const pathOf = (id, name) => `${folderOf(id)}/${name}`;
 
-const CACHE_NAME = /^(mask|snapshot|thumbnail)-(\d+)(?:-(\d+)-(.+)\.png|\.jpg)$/;
+const CACHE_PATH = /\/(mask|snapshot|thumbnail)-(\d+)(?:-(\d+)-(.+)\.png|\.jpg)$/;
 
 // A mask or snapshot is named by the last stroke in it, so that one from an abandoned branch
 // cannot be taken for the present one. The serial makes every name new.
@@ -20,17 +22,18 @@ export function cacheName({ kind, serial, position, strokeId }) {
     return `${kind}-${serial}-${position}-${strokeId}.png`;
 }
 
+// Null unless the path is a cache file's.
+export function describeCache(path) {
+    const [, kind, serial, position, strokeId] = CACHE_PATH.exec(path) ?? [];
+    return kind
+        ? { path, kind, serial: Number(serial), position: Number(position), strokeId }
+        : null;
+}
+
 // The cache files among a folder's names, newest first.
 export function cachesAmong(id, names) {
     return names
-        .map((name) => CACHE_NAME.exec(name))
+        .map((name) => describeCache(pathOf(id, name)))
         .filter(Boolean)
-        .map(([name, kind, serial, position, strokeId]) => ({
-            path: pathOf(id, name),
-            kind,
-            serial: Number(serial),
-            position: Number(position),
-            strokeId,
-        }))
         .sort((a, b) => b.serial - a.serial);
 }

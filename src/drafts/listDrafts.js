@@ -1,38 +1,53 @@
-import difference from 'lodash/difference';
-import isEqual from 'lodash/isEqual';
+import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
+import union from 'lodash/union';
 import files from '../device/files';
 import keyValue from '../device/keyValue';
-import { withDraftLocked } from './draftLock';
-import { FORMAT_VERSION, INDEX_KEY, recordKey, ROOT_FOLDER } from './format';
-import { readDraft } from './record';
-import { readOrRecover } from './recovery';
+import unloadNotes from '../device/unloadNotes';
+import { refreshIndex } from './draftIndex';
+import { isAnyDraftLocked, withDraftLocked } from './draftLock';
+import { recordKey, ROOT_FOLDER, unwrittenKey } from './format';
+import { findDraft, readOrRecover } from './recovery';
 
-// The index follows the records and folders, never the reverse, so losing it loses nothing.
-async function refreshIndex(ids) {
-    const index = { version: FORMAT_VERSION, ids };
-    const stored = await keyValue.read(INDEX_KEY).catch(() => null);
-    if (stored?.version > FORMAT_VERSION || isEqual(stored, index)) return;
-    await keyValue.write(INDEX_KEY, index).catch(() => {});
+async function listIds() {
+    const prefix = recordKey('');
+    const [keys, folders] = await Promise.all([keyValue.keys(prefix), files.list(ROOT_FOLDER)]);
+    const recorded = keys.map((key) => key.slice(prefix.length));
+    return union(recorded, folders);
 }
 
-// Every draft as { id, condition, record }, last edited first. Reads no strokes or originals.
-export async function listDrafts() {
-    const prefix = recordKey('');
-    const ids = (await keyValue.keys(prefix)).map((key) => key.slice(prefix.length));
-    const found = await Promise.all(ids.map(readDraft));
-
-    for (const id of difference(await files.list(ROOT_FOLDER), ids)) {
-        // A folder that another tab is working on, or that cannot be settled now, waits.
-        const unsettled = { id, condition: 'missing' };
-        found.push(await withDraftLocked(id, () => readOrRecover(id)).catch(() => unsettled));
+// What is left from an import or a delete can wait for a listing when nothing else is going on.
+async function removeLeftovers(leftovers) {
+    for (const { id } of leftovers) {
+        if (!isAnyDraftLocked()) await withDraftLocked(id, () => readOrRecover(id)).catch(() => {});
     }
+}
 
-    const present = found.filter(({ condition }) => condition !== 'missing');
-    const drafts = orderBy(present, ({ record }) => record?.updatedAt ?? '', 'desc');
+function isThumbnailStale({ id, thumbnailPath, thumbnailPosition, cursor }, existingPaths) {
+    return (
+        !existingPaths.has(thumbnailPath) ||
+        thumbnailPosition !== cursor ||
+        unloadNotes.read(unwrittenKey(id)) !== null
+    );
+}
+
+// Every draft as { id, condition, record, isThumbnailStale }, last edited first. Reads no strokes
+// or pictures. One that could not be read this time has the condition 'unreadable'.
+export async function listDrafts() {
+    const found = await Promise.all(
+        (await listIds()).map((id) => findDraft(id).catch(() => ({ id, condition: 'unreadable' }))),
+    );
+    const [leftovers, present] = partition(found, { condition: 'missing' });
+    const drafts = orderBy(present, ({ record }) => record?.editOrder ?? 0, 'desc');
+    const thumbnailPaths = compact(drafts.map(({ record }) => record?.thumbnailPath));
+    const existingPaths = new Set(await files.existing(thumbnailPaths));
+    await removeLeftovers(leftovers);
     await refreshIndex(drafts.map(({ id }) => id));
-    return drafts.map((draft) => ({
-        ...draft,
-        isThumbnailStale: draft.record?.thumbnailPath === null,
+    return drafts.map(({ id, condition, record }) => ({
+        id,
+        condition,
+        record,
+        isThumbnailStale: Boolean(record) && isThumbnailStale(record, existingPaths),
     }));
 }

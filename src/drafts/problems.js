@@ -44,14 +44,30 @@ export const openElsewhere = () =>
         'Close it there first, so that no work is overwritten.',
     );
 
-export const notSaving = () =>
+const NOT_SAVING = 'Your changes are not being saved';
+
+export const savingNeedsSpace = () =>
+    new Problem(NOT_SAVING, 'Free up some storage and Lonehue will catch up.');
+
+export const savingBroken = (error) =>
+    new Problem(NOT_SAVING, `Save your picture, then open the draft again. (${error.message})`);
+
+const someStrokes = (count) => (count > 0 ? `${count} of its strokes` : 'Part of it');
+
+export const lostCursor = () =>
     new Problem(
-        'Your changes are not being saved',
-        'Free up some storage and Lonehue will catch up.',
+        'This draft was repaired',
+        'Its place in the undo history was lost. If strokes seem to be missing, tap Redo.',
     );
 
-export const historyLost = () =>
+export const lostHistory = (count) =>
     new Problem(
-        'This draft’s undo history was lost',
-        'Your picture was recovered as it last looked. You can keep painting, and undo from here on.',
+        'Some of this draft’s undo history was lost',
+        `${someStrokes(count)} could not be read. Your picture was kept, but Undo will skip those steps.`,
+    );
+
+export const lostPainting = (count) =>
+    new Problem(
+        'Some of this draft’s painting was lost',
+        `${someStrokes(count)} could not be read. Everything else was kept, and you can go on painting.`,
     );

@@ -1,45 +1,70 @@
-import pick from 'lodash/pick';
-import files from '../device/files';
 import keyValue from '../device/keyValue';
 import { BRUSH_RANGES, DEFAULT_BRUSH } from '../painting/brush';
-import { FORMAT_VERSION, LABEL_NAME, ORIGINAL_NAME, pathOf, recordKey } from './format';
+import {
+    describeCache,
+    FORMAT_VERSION,
+    isKnownVersion,
+    ORIGINAL_NAME,
+    pathOf,
+    recordKey,
+} from './format';
+import { readValue } from './readValue';
 
-// What never changes. It is also kept beside the files, in case the key-value store is lost.
-const LABEL_FIELDS = [
-    'version',
-    'id',
-    'createdAt',
-    'source',
-    'sourceRef',
-    'title',
-    'width',
-    'height',
-];
-
-export function newRecord(label) {
+// The fields that format 2 added, as they are for a record that lacks them.
+function withDefaults({ historyLost, ...stored }) {
     return {
+        originalLength: null,
+        editOrder: Date.parse(stored.updatedAt),
+        changeCount: 0,
+        thumbnailPosition: null,
+        thumbnailChecksum: null,
+        lostStrokes: [],
+        rescuedMaskPaths: [],
+        untoldLoss: historyLost ? 'history' : null,
+        ...stored,
+    };
+}
+
+export function newRecord(fields) {
+    return withDefaults({
         version: FORMAT_VERSION,
-        ...label,
-        updatedAt: label.createdAt,
-        originalPath: pathOf(label.id, ORIGINAL_NAME),
+        updatedAt: fields.createdAt,
+        originalPath: pathOf(fields.id, ORIGINAL_NAME),
         maskPath: null,
         thumbnailPath: null,
         startMaskPath: null,
-        historyLost: false,
         revision: 0,
         strokeCount: 0,
         cursor: 0,
         brush: DEFAULT_BRUSH,
+        ...fields,
+    });
+}
+
+// The fields that change when a stroke is put at `seq`, in place of all from there on.
+export function fieldsAfterStroke(record, seq) {
+    const isEarlier = (path) => describeCache(path)?.position < seq;
+    return {
+        strokeCount: seq,
+        cursor: seq,
+        maskPath: isEarlier(record.maskPath) ? record.maskPath : null,
+        thumbnailPosition: record.thumbnailPosition < seq ? record.thumbnailPosition : null,
+        rescuedMaskPaths: record.rescuedMaskPaths.filter(isEarlier),
+        lostStrokes: record.lostStrokes
+            .filter(({ from }) => from < seq)
+            .map(({ from, to }) => ({ from, to: Math.min(to, seq - 1) })),
     };
 }
 
 function isSound(record) {
-    const { width, height, revision, strokeCount, cursor, brush } = record;
-    const numbers = [width, height, revision, strokeCount, cursor];
+    const { width, height, revision, changeCount, editOrder, strokeCount, cursor, brush } = record;
+    const numbers = [width, height, revision, changeCount, editOrder, strokeCount, cursor];
     return (
+        isKnownVersion(record.version) &&
         [...numbers, ...Object.keys(BRUSH_RANGES).map((name) => brush?.[name])].every(
             Number.isInteger,
         ) &&
+        [record.lostStrokes, record.rescuedMaskPaths].every(Array.isArray) &&
         cursor >= 0 &&
         cursor <= strokeCount &&
         typeof record.title === 'string' &&
@@ -52,30 +77,15 @@ function isSound(record) {
 export function assess(id, stored) {
     if (stored === null) return { id, condition: 'missing' };
     if (stored.version > FORMAT_VERSION) return { id, condition: 'newer' };
-    if (stored.id !== id || !isSound(stored)) return { id, condition: 'damaged' };
-    return { id, condition: 'sound', record: stored };
+    const record = withDefaults(stored);
+    if (record.id !== id || !isSound(record)) return { id, condition: 'damaged' };
+    return { id, condition: 'sound', record };
 }
 
 export async function readDraft(id) {
-    return assess(id, await keyValue.read(recordKey(id)).catch(() => ({})));
+    return assess(id, await readValue(recordKey(id)));
 }
 
 export function writeRecord(record) {
     return keyValue.write(recordKey(record.id), record);
-}
-
-// Empty if the label is missing or torn.
-export async function readLabel(id) {
-    try {
-        return {
-            ...JSON.parse(new TextDecoder().decode(await files.read(pathOf(id, LABEL_NAME)))),
-        };
-    } catch {
-        return {};
-    }
-}
-
-export function writeLabel(record) {
-    const text = JSON.stringify(pick(record, LABEL_FIELDS));
-    return files.write(pathOf(record.id, LABEL_NAME), new TextEncoder().encode(text));
 }

@@ -1,40 +1,56 @@
 import files from '../device/files';
-import { eraseDraft, removeStrokes } from './deleteDraft';
-import { cachesAmong, folderOf, LABEL_NAME } from './format';
-import { isWholePng } from './import/header';
-import { assess, newRecord, readDraft, readLabel, writeRecord } from './record';
+import { eraseDraft } from './deleteDraft';
+import { cachesAmong, folderOf } from './format';
+import { readIdentity } from './identityFile';
+import { endsPage, openStrokePages } from './journal/strokePages';
+import { assess, newRecord, readDraft, writeRecord } from './record';
 
-async function lastWholeMask(caches) {
-    const ofKind = (wanted) => caches.filter(({ kind }) => kind === wanted);
-    for (const { path } of [...ofKind('mask'), ...ofKind('snapshot')]) {
-        if (isWholePng(await files.read(path))) return path;
-    }
-    return null;
+const listCaches = async (id) => cachesAmong(id, await files.list(folderOf(id)));
+
+// Reads a draft without changing anything. If its record is missing or torn, one without a
+// history is made from its files, and `needsRecovery` is set.
+export async function findDraft(id) {
+    const stored = await readDraft(id);
+    if (stored.record || stored.condition === 'newer') return stored;
+    const identity = await readIdentity(id);
+    if (!identity) return stored;
+    const thumbnail = (await listCaches(id)).find(({ kind }) => kind === 'thumbnail');
+    const draft = assess(id, newRecord({ ...identity, thumbnailPath: thumbnail?.path ?? null }));
+    return { ...draft, needsRecovery: Boolean(draft.record) };
 }
 
-// Reads a draft, settling a folder that has no record. With a label it is a draft whose record
-// was lost, and comes back from its files. Without one it is left from an import or a delete.
+// The pages say how long the history is, and the mask where the user was in it. Masks beyond a
+// full last page stand for strokes whose pages are gone.
+async function withHistory(record) {
+    const pages = openStrokePages(record.id);
+    const written = await pages.lastWritten();
+    const masks = (await listCaches(record.id))
+        .filter(({ path, position }) => position > 0 && path !== record.startMaskPath)
+        .filter(({ position }) => position <= written.seq || endsPage(written.seq));
+    const strokeCount = Math.max(written.seq, ...masks.map(({ position }) => position));
+    const mask = masks.find(({ kind }) => kind === 'mask');
+    const strokeThere = mask && (await pages.readEntry(mask.position));
+    const isOnBranch = mask && (!strokeThere || strokeThere.id === mask.strokeId);
+    return {
+        ...record,
+        version: Math.max(record.version, written.version),
+        revision: written.revision,
+        strokeCount,
+        cursor: isOnBranch ? mask.position : strokeCount,
+        maskPath: isOnBranch ? mask.path : null,
+        brush: (await pages.readEntry(strokeCount))?.brush ?? record.brush,
+        untoldLoss: 'cursor',
+    };
+}
+
+// Reads a draft that the caller has locked, and rebuilds its record if need be. A folder with
+// neither a record nor an identity file is left from an import or a delete, and is removed.
 export async function readOrRecover(id) {
-    const current = await readDraft(id);
-    if (current.condition !== 'missing') return current;
-
-    const names = await files.list(folderOf(id));
-    if (!names.includes(LABEL_NAME)) {
-        await eraseDraft(id);
-        return current;
-    }
-
-    const caches = cachesAmong(id, names);
-    const draft = assess(id, {
-        ...newRecord(await readLabel(id)),
-        startMaskPath: await lastWholeMask(caches),
-        thumbnailPath: caches.find(({ kind }) => kind === 'thumbnail')?.path ?? null,
-        historyLost: caches.length > 0,
-    });
-    if (draft.record) {
-        await removeStrokes(id);
-        // On a full disk the draft is still listed, and is recovered again when next needed.
-        await writeRecord(draft.record).catch(() => {});
-    }
-    return draft;
+    const draft = await findDraft(id);
+    if (draft.condition === 'missing') await eraseDraft(id);
+    if (!draft.needsRecovery) return draft;
+    const record = await withHistory(draft.record);
+    // On a full disk the draft still opens, and is recovered again the next time.
+    await writeRecord(record).catch(() => {});
+    return { id, condition: 'sound', record };
 }

@@ -1,7 +1,7 @@
 import { seedCopies } from '../support/seed.js';
 import Lonehue from '../support/Lonehue.js';
 import { decode, RED, SCENE, sceneJpeg } from '../support/pictures.js';
-import { fillDisk } from '../support/browserStorage.js';
+import { fillDisk, stallRecords } from '../support/browserStorage.js';
 import { expect, test } from './fixtures.js';
 
 test.beforeEach(async ({ app, page }) => {
@@ -46,6 +46,27 @@ test('on a full disk the Editor says so, asks before leaving, and catches up', a
     await page.reload();
     await app.openDraft();
     expect((await app.colorsAt(SCENE.car))[0]).toBeColor(RED);
+});
+
+test('a reload in the instant after a lift keeps the stroke', async ({ app, page }) => {
+    await page.evaluate(() =>
+        window.addEventListener('pointerup', () => window.location.reload(), true),
+    );
+    await Promise.all([page.waitForEvent('load'), app.paint(SCENE.car)]);
+    await app.openDraft();
+    expect((await app.colorsAt(SCENE.car))[0]).toBeColor(RED);
+});
+
+test('a reload keeps every change that was still waiting to be written', async ({ app, page }) => {
+    await stallRecords(page);
+    await app.paint(SCENE.car);
+    await app.paint(SCENE.sky);
+    await app.tap('Undo');
+    await page.reload();
+    await app.openDraft();
+    await expect.poll(() => app.newestRecord()).toMatchObject({ strokeCount: 2, cursor: 1 });
+    expect((await app.colorsAt(SCENE.car))[0]).toBeColor(RED);
+    await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
 });
 
 test('a second tab can neither open nor delete a draft in use, and then sees its work', async ({

@@ -68,3 +68,14 @@ export async function fillDisk(page) {
             IDBObjectStore.prototype.put = original;
         });
 }
+
+// Holds up every read and write of the records for as long as the page lives.
+export function stallRecords(page) {
+    return page.evaluate(async () => {
+        const opening = indexedDB.open('lonehue-records');
+        await new Promise((resolve) => (opening.onsuccess = resolve));
+        const store = opening.result.transaction('records', 'readwrite').objectStore('records');
+        const keepBusy = () => (store.count().onsuccess = keepBusy);
+        keepBusy();
+    });
+}

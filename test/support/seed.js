@@ -32,6 +32,7 @@ export async function seedCopies(page, record, count) {
             ...record,
             id,
             updatedAt,
+            editOrder: Date.parse(updatedAt),
             title: `Copy ${i + 1}`,
             thumbnailPath: `drafts/${id}/thumbnail-1.jpg`,
         };

@@ -1,21 +1,28 @@
 // The fixture was stored by the release that introduced its format. Never make it anew.
 import fs from 'node:fs';
-import { decode } from '../support/pictures';
+import { decode, maskLevels } from '../support/pictures';
 import { replay } from '../support/plainEngine';
 import { worstMaskError } from '../support/strokes';
 import { tablet } from './doubles/tablet';
-import { startApp } from './support/headlessApp';
+import { changeValue, storedValue, tear } from './support/damage';
+import { draftFile, reopen, startApp } from './support/headlessApp';
 
 const FIXTURE = 'test/fixtures/draft-v1';
 const readJson = (name) => JSON.parse(fs.readFileSync(`${FIXTURE}/${name}`, 'utf8'));
 
-test('a draft of format version 1 opens whole, with its undo and redo', async () => {
+let id;
+
+beforeEach(() => {
     fs.cpSync(`${FIXTURE}/documents`, tablet.documents(), { recursive: true });
     tablet.values = new Map(Object.entries(readJson('values.json')));
+    [id] = fs.readdirSync(tablet.documents('drafts'));
+});
+
+test('a draft of format version 1 opens whole, with its undo and redo', async () => {
     const painted = readJson('painted.json');
 
     const app = startApp();
-    const [{ id, record }] = await app.list();
+    const [{ record }] = await app.list();
     const photo = await decode(tablet.documents(record.originalPath));
     const editor = await app.open(id);
     expect(record.title).toBe('Version one');
@@ -33,4 +40,66 @@ test('a draft of format version 1 opens whole, with its undo and redo', async ()
         ).toBeLessThanOrEqual(2);
     }
     expect(editor.faults).toEqual([]);
+});
+
+test('it stays format 1, with Auto off, until it is given newer data', async () => {
+    const versions = () =>
+        [
+            ...[`draft:${id}`, `strokes:${id}`, `strokes:${id}:1`].map(storedValue),
+            JSON.parse(fs.readFileSync(draftFile(id, 'label'))),
+        ].map(({ version }) => version);
+    let editor = await reopen(id);
+    expect(editor.journal.opened.brush).toMatchObject({ autoTolerance: false, allShades: false });
+    editor.step(1);
+    await editor.leave();
+    expect(versions()).toEqual([1, 1, 1, 1]);
+
+    editor = await reopen(id);
+    editor.paint(readJson('painted.json')[0]);
+    await editor.settled();
+    await editor.leave();
+    expect(versions()).toEqual([2, 1, 2, 2]);
+});
+
+test('its thumbnail, which may show any state, is made anew once', async () => {
+    expect(await startApp().list()).toMatchObject([{ isThumbnailStale: true }]);
+    await (await reopen(id)).leave();
+    expect(await startApp().list()).toMatchObject([{ isThumbnailStale: false }]);
+});
+
+test('its original may have data after its end, but may not be cut short', async () => {
+    const original = fs.readFileSync(draftFile(id, 'original'));
+    fs.appendFileSync(draftFile(id, 'original'), Buffer.from([0xff, 0xda, 0xd9, 0]));
+    expect((await reopen(id)).position().cursor).toBe(21);
+    fs.writeFileSync(draftFile(id, 'original'), original.subarray(0, -40));
+    await expect(reopen(id)).rejects.toThrow('This draft is damaged');
+});
+
+test('once recovered by that release, it starts from its start mask, or says that it is lost', async () => {
+    const start = await maskLevels(fs.readFileSync(draftFile(id, 'mask')));
+    [...tablet.values.keys()]
+        .filter((key) => key.startsWith('strokes'))
+        .forEach((key) => tablet.values.delete(key));
+    changeValue(`draft:${id}`, (record) =>
+        Object.assign(record, {
+            startMaskPath: record.maskPath,
+            maskPath: null,
+            historyLost: true,
+            revision: 0,
+            strokeCount: 0,
+            cursor: 0,
+        }),
+    );
+    const restore = tablet.backUp();
+    let editor = await reopen(id);
+    expect(await editor.mask()).toEqual(start);
+    expect(editor.journal.status.get().loss.message).toMatch('undo history was lost');
+    await editor.leave();
+    tablet.values.clear();
+    expect(await (await reopen(id)).mask()).toEqual(start);
+
+    restore();
+    tear(draftFile(id, 'mask'));
+    editor = await reopen(id);
+    expect(editor.journal.status.get().loss.message).toMatch('painting was lost');
 });

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { digest, flat, maskLevels, mottled } from '../support/pictures';
 import { randomStrokes } from '../support/strokes';
 import { tablet } from './doubles/tablet';
+import { changeValue, cutValue, flipBit, tear } from './support/damage';
 import {
     draftFile,
     draftFiles,
@@ -29,13 +30,14 @@ beforeEach(async () => {
     painted = digest(draft.mask);
 });
 
-const tear = (file) => fs.truncateSync(file, fs.statSync(file).size >> 1);
+const lossOf = (editor) => editor.journal.status.get().loss?.message ?? null;
 const conditions = async (app) => (await app.list()).map(({ condition }) => condition);
 
 describe.each(['mask', 'snapshot'])('a %s', (kind) => {
     test.each([
         ['missing', fs.rmSync],
         ['torn', tear],
+        ['wrong by one bit', flipBit],
         [
             'of another size',
             async (file) => fs.writeFileSync(file, await flat(8, 8).png().toBuffer()),
@@ -79,7 +81,7 @@ test('a torn thumbnail is replaced, and opening leaves the edit time alone', asy
 });
 
 test.each([
-    ['record', () => tablet.values.set(`draft:${id}`, '{"version":1,')],
+    ['record and identity file', () => (cutValue(`draft:${id}`), tear(draftFile(id, 'label')))],
     ['original', () => tear(draftFile(id, 'original'))],
 ])('a draft with a damaged %s says so, can be deleted, and hides no other', async (_, damage) => {
     const other = await paintedDraft(jpeg, []);
@@ -93,24 +95,86 @@ test.each([
     expect(fs.readdirSync(tablet.documents('drafts'))).toEqual([other.id]);
 });
 
-test('an Undo into a damaged page is reported and taken back', async () => {
-    tablet.values.set(`strokes:${id}`, 'not JSON');
+test.each([
+    ['removed', () => tablet.values.delete(`draft:${id}`)],
+    ['cut short', () => cutValue(`draft:${id}`)],
+])('a record that is %s is rebuilt, with every stroke and the cursor', async (_, damage) => {
+    const first = await reopen(id);
+    first.step(-3);
+    const undone = digest(await first.mask());
+    await first.leave();
+    damage();
+    expect(await conditions(startApp())).toEqual(['sound']);
+
     const editor = await reopen(id);
-    editor.step(-30);
+    expect(editor.position()).toEqual({ cursor: 42, strokeCount: 45 });
+    expect([digest(await editor.mask()), lossOf(editor)]).toEqual([
+        undone,
+        'This draft was repaired',
+    ]);
+    editor.step(3);
     expect(digest(await editor.mask())).toBe(painted);
-    expect(editor.faults.map(({ message }) => message)).toEqual(['This draft is damaged']);
-    expect(editor.position().cursor).toBe(45);
+    editor.step(-38);
+    expect(await editor.mask()).toEqual((await paintedDraft(jpeg, strokes.slice(0, 7))).mask);
 });
 
-test('a Redo into a damaged page is taken back too', async () => {
-    const first = await reopen(id);
-    first.step(-25);
-    await first.leave();
-    tablet.values.set(`strokes:${id}:1`, 'not JSON');
+test('without its last page a draft keeps its picture for good, and says so once', async () => {
+    tablet.values.delete(`strokes:${id}:2`);
+    let editor = await reopen(id);
+    expect(digest(await editor.mask())).toBe(painted);
+    expect(lossOf(editor)).toMatch('undo history was lost');
+    expect(editor.journal.status.get().loss.advice).toMatch('5 of its strokes');
+    editor.journal.acknowledgeLoss();
+    editor.step(-8);
+    const undone = await editor.mask();
+    await editor.leave();
+
+    editor = await reopen(id);
+    editor.step(8);
+    expect([digest(await editor.mask()), lossOf(editor)]).toEqual([painted, null]);
+    expect(undone).toEqual((await paintedDraft(jpeg, strokes.slice(0, 37))).mask);
+});
+
+test('without its last page and its mask, a draft says that painting was lost', async () => {
+    tablet.values.delete(`strokes:${id}:2`);
+    fs.rmSync(draftFile(id, 'mask'));
     const editor = await reopen(id);
+    expect(lossOf(editor)).toMatch('painting was lost');
+    expect(await editor.mask()).toEqual((await paintedDraft(jpeg, strokes.slice(0, 40))).mask);
+});
+
+test('Undo passes through a missing page, and painting there is saved', async () => {
+    tablet.values.delete(`strokes:${id}:1`);
+    let editor = await reopen(id);
+    editor.step(-15);
+    await editor.settled();
+    expect(lossOf(editor)).toMatch('undo history was lost');
+    editor.paint(wash);
+    expect(await editor.journal.flush()).toBe(true);
+
+    editor = await reopen(id);
+    expect([editor.position(), editor.faults]).toEqual([{ cursor: 31, strokeCount: 31 }, []]);
+    const readable = [...strokes.slice(0, 20), wash];
+    expect(await editor.mask()).toEqual((await paintedDraft(jpeg, readable)).mask);
+});
+
+test('a stroke of unknown mode paints nothing, and the mask that holds it is kept', async () => {
+    const draft = await paintedDraft(jpeg, [wash, strokes[1], strokes[2]]);
+    changeValue(`strokes:${draft.id}`, (page) => (page.strokes[0].mode = 'blur'));
+    let editor = await reopen(draft.id);
+    editor.step(-2);
+    expect(Math.max(...(await editor.mask()))).toBe(0);
+    expect(lossOf(editor)).toMatch('undo history was lost');
     editor.step(1);
     await editor.settled();
-    expect([editor.position().cursor, editor.faults.length]).toEqual([20, 1]);
+    await editor.leave();
+
+    editor = await reopen(draft.id);
+    editor.step(1);
+    expect(await editor.mask()).toEqual(draft.mask);
+    editor.paint(wash);
+    await editor.leave();
+    expect(tablet.values.get(`strokes:${draft.id}`)).toContain('"blur"');
 });
 
 test.each([null, '{"version":1,"ids":[]}', 'not JSON'])(
@@ -122,37 +186,45 @@ test.each([null, '{"version":1,"ids":[]}', 'not JSON'])(
     },
 );
 
-test('after the store is wiped, a draft starts from its last mask and says so once', async () => {
+test('each time the store is wiped, a draft comes back from its masks', async () => {
     tablet.values.clear();
     const [{ record }] = await startApp().list();
-    expect(record).toMatchObject({ id, title: 'photo', ...SIZE, strokeCount: 0 });
+    expect(record).toMatchObject({ id, title: 'photo', ...SIZE });
 
-    let editor = await reopen(id);
-    expect(editor.record.historyLost).toBe(true);
+    const editor = await reopen(id);
+    expect(lossOf(editor)).toMatch('undo history was lost');
     expect(digest(await editor.mask())).toBe(painted);
     editor.paint(wash);
     const washed = digest(await editor.mask());
     await editor.leave();
 
-    editor = await reopen(id);
-    expect(editor.record.historyLost).toBe(false);
-    editor.step(-1);
-    expect(digest(await editor.mask())).toBe(painted);
-    editor.step(1);
-    await editor.leave();
-
     tablet.values.clear();
-    expect(digest(await (await reopen(id)).mask())).toBe(washed);
+    const again = await reopen(id);
+    expect(digest(await again.mask())).toBe(washed);
+    again.step(-1);
+    expect(digest(await again.mask())).toBe(painted);
     expect(washed).not.toBe(painted);
 });
 
+test('a recovered draft that then loses its mask says so, and keeps its last snapshot', async () => {
+    tablet.values.clear();
+    const first = await reopen(id);
+    first.journal.acknowledgeLoss();
+    await first.leave();
+    fs.rmSync(draftFile(id, 'mask'));
+
+    const editor = await reopen(id);
+    expect(lossOf(editor)).toMatch('painting was lost');
+    expect(await editor.mask()).toEqual((await paintedDraft(jpeg, strokes.slice(0, 40))).mask);
+});
+
 test.each([
-    ['record', () => tablet.values.set(`draft:${id}`, '{"version":2}')],
+    ['record', () => tablet.values.set(`draft:${id}`, '{"version":3}')],
     [
-        'label, with the store wiped',
+        'identity file, with the store wiped',
         () => {
             tablet.values.clear();
-            fs.writeFileSync(draftFile(id, 'label'), '{"version":2}');
+            fs.writeFileSync(draftFile(id, 'label'), '{"version":3}');
         },
     ],
 ])('a draft is left untouched if a newer format is named by its %s', async (_, renumber) => {

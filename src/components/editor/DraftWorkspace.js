@@ -8,7 +8,7 @@ import Workspace from './Workspace';
 export default function DraftWorkspace({ draft, onBack, onTutorial }) {
     const { failure, loss } = useStore(draft.journal.status);
     useLeaveGuard(draft, Boolean(failure));
-    useHistoryLostNotice(loss);
+    useHistoryLostNotice(loss, draft.journal.acknowledgeLoss);
     useTutorialOffer(draft.session, onTutorial);
 
     return (

@@ -3,10 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import files from '../../device/files';
 import pixelEngine from '../../device/pixelEngine';
 import scratchFiles from '../../device/scratchFiles';
-import { withDraftLocked } from '../draftLock';
 import { eraseDraft } from '../deleteDraft';
+import { startEditClock } from '../draftIndex';
+import { withDraftLocked } from '../draftLock';
+import { writeIdentity } from '../identityFile';
 import { lowStorage } from '../problems';
-import { newRecord, writeLabel, writeRecord } from '../record';
+import { newRecord, writeRecord } from '../record';
+import { startingBrush } from '../startingBrush';
 import { prepareOriginal } from './prepareOriginal';
 
 const MIN_FREE_BYTES = 100_000_000;
@@ -27,7 +30,7 @@ async function store(record, jpeg) {
     try {
         await files.write(record.originalPath, jpeg);
         await writeRecord(record);
-        await writeLabel(record);
+        await writeIdentity(record);
     } catch {
         await pixelEngine.darkroom.closePhoto();
         await eraseDraft(record.id);
@@ -42,17 +45,20 @@ export async function createDraft(source, { uri, name, ref }) {
         const id = randomUUID();
         return await withDraftLocked(id, async () => {
             const { jpeg, width, height } = await prepareOriginal(id, uri);
-            const now = new Date();
-            const label = {
+            const edited = (await startEditClock())();
+            const record = newRecord({
                 id,
-                createdAt: now.toISOString(),
+                ...edited,
+                createdAt: edited.updatedAt,
                 source,
                 sourceRef: ref ?? name ?? '',
-                title: titleFor(name, now),
+                title: titleFor(name, edited.updatedAt),
                 width,
                 height,
-            };
-            await store(newRecord(label), jpeg);
+                originalLength: jpeg.length,
+                brush: await startingBrush(),
+            });
+            await store(record, jpeg);
             return id;
         });
     } finally {

@@ -1,40 +1,43 @@
 import partition from 'lodash/partition';
+import unionBy from 'lodash/unionBy';
 import files from '../../device/files';
-import { cacheName, cachesAmong, folderOf, pathOf } from '../format';
-import { isWholePng } from '../import/header';
+import { inTurns } from '../../device/inTurns';
+import { cacheName, cachesAmong, describeCache, folderOf, pathOf } from '../format';
 
-// A draft's mask, snapshots and thumbnail. The start mask of a recovered draft is not among them:
-// no strokes can rebuild it.
-export async function openCacheFiles({ id, startMaskPath }) {
+// These masks hold painting that no strokes can rebuild, so they are data and not caches.
+const rescuedPaths = ({ startMaskPath, rescuedMaskPaths }) => [startMaskPath, ...rescuedMaskPaths];
+
+export const isRescued = (file, record) => rescuedPaths(record).includes(file.path);
+
+// A draft's masks, snapshots and thumbnails, newest first, as { path, kind, position, strokeId }.
+export async function openCacheFiles(record) {
+    const { id, startMaskPath } = record;
     const found = cachesAmong(id, await files.list(folderOf(id)));
-    let serial = found[0]?.serial ?? 0;
-    let known = found.filter(({ path }) => path !== startMaskPath);
-
-    const masksAt = (position, strokeId) =>
-        known.filter((file) => file.position === position && file.strokeId === strokeId);
+    // A rescued mask is listed even if its file is gone, so that its loss is noticed.
+    const expected = rescuedPaths(record).map(describeCache).filter(Boolean);
+    let listed = unionBy(found, expected, 'path').map((file) =>
+        file.path === startMaskPath ? { ...file, position: 0 } : file,
+    );
+    let serial = Math.max(0, ...listed.map((file) => file.serial));
+    const forgotten = [];
 
     return {
-        has: (kind, position, strokeId) =>
-            masksAt(position, strokeId).some((file) => file.kind === kind),
-        nearest: (position) =>
-            Math.max(0, ...known.map((file) => file.position).filter((at) => at <= position)),
-        async read(position, strokeId) {
-            const [file] = masksAt(position, strokeId);
-            const bytes = file ? await files.read(file.path).catch(() => null) : null;
-            return isWholePng(bytes) ? bytes : null;
-        },
+        masks: () => listed.filter(({ kind }) => kind !== 'thumbnail'),
         async write(description, bytes) {
             serial += 1;
             const path = pathOf(id, cacheName({ ...description, serial }));
             await files.write(path, bytes);
-            known.unshift({ ...description, path });
-            return path;
+            listed = [describeCache(path), ...listed];
+            return listed[0];
         },
-        // Forgotten at once; one that cannot be deleted is found again at the next opening.
-        async remove(isUnwanted) {
-            const [unwanted, rest] = partition(known, isUnwanted);
-            known = rest;
-            await Promise.allSettled(unwanted.map(({ path }) => files.remove(path)));
+        // The files stay on the disk until `deleteForgotten`.
+        forget(isUnwanted) {
+            const [unwanted, rest] = partition(listed, isUnwanted);
+            forgotten.push(...unwanted);
+            listed = rest;
         },
+        // One that cannot be deleted is found again at the next opening.
+        deleteForgotten: () =>
+            inTurns(forgotten.splice(0), ({ path }) => files.remove(path).catch(() => {})),
     };
 }

@@ -1,131 +1,110 @@
 import { randomUUID } from 'expo-crypto';
 import debounce from 'lodash/debounce';
-import findLast from 'lodash/findLast';
 import files from '../../device/files';
-import { readHeader } from '../import/header';
-import { damagedDraft, historyLost } from '../problems';
-import { readLabel, writeLabel, writeRecord } from '../record';
-import { openCacheFiles } from './cacheFiles';
+import StorageError from '../../device/StorageError';
+import unloadNotes from '../../device/unloadNotes';
+import { createStore } from '../../utilities/store';
+import { startEditClock } from '../draftIndex';
+import { isWholeOriginal } from '../fileChecks';
+import { FORMAT_VERSION, unwrittenKey } from '../format';
+import { damagedDraft, savingBroken, savingNeedsSpace } from '../problems';
+import { startAutosave } from './autosave';
+import { isRescued, openCacheFiles } from './cacheFiles';
+import { createDraftCaches } from './draftCaches';
+import { trackLosses } from './losses';
 import { openStrokePages } from './strokePages';
-import { createWriteQueue } from './writeQueue';
+import { startTidying } from './tidying';
 
 const BRUSH_DELAY_MS = 200;
+const FORMAT_1_SWITCHES = { autoTolerance: false, allShades: false };
 
-// Autosave for one open draft. Strokes and the cursor are the record; the rest are caches.
+// One open draft. Its strokes and cursor change only through `append`, `setTarget` and
+// `moveCursor`. In `status`, `failure` is why changes are not being saved, and `loss` is what
+// could not be recovered.
 export async function openDraftJournal(storedRecord) {
-    const queue = createWriteQueue();
-    const pages = openStrokePages(storedRecord.id);
-    const caches = await openCacheFiles(storedRecord);
-    const unrecorded = await pages.unrecordedChanges(storedRecord);
-    const unwritten = [];
-    let record = { ...storedRecord, ...unrecorded };
+    const { id } = storedRecord;
+    const status = createStore({ failure: null, loss: null });
+    const pages = openStrokePages(id);
+    const [autosave, cacheFiles, editedNow] = await Promise.all([
+        startAutosave(storedRecord, pages, onSettled),
+        openCacheFiles(storedRecord),
+        startEditClock(),
+    ]);
+    let isClosed = false;
+    const isOpen = () => !isClosed;
+    const tidying = startTidying({ autosave, pages, cacheFiles, isOpen });
+    const losses = trackLosses(autosave, cacheFiles, (loss) => status.set({ loss }));
+    const saveBrush = debounce(
+        (brush) => autosave.update({ brush, version: FORMAT_VERSION }),
+        BRUSH_DELAY_MS,
+    );
+    const stopNoting = unloadNotes.writeOnUnload(unwrittenKey(id), () => {
+        saveBrush.flush();
+        return autosave.unwritten().length > 0 ? autosave.unwritten() : null;
+    });
 
-    async function update(changes) {
-        await writeRecord({ ...record, ...changes });
-        record = { ...record, ...changes };
+    function onSettled(error) {
+        const explain = error instanceof StorageError ? savingNeedsSpace : savingBroken;
+        const failure = error && explain(error);
+        if (failure?.advice !== status.get().failure?.advice) status.set({ failure });
+        tidying.run();
     }
 
-    const queueUpdate = (changes) => queue.push(() => update(changes));
-    const saveBrush = debounce((brush) => queueUpdate({ brush }), BRUSH_DELAY_MS);
-    const edited = () => ({ updatedAt: new Date().toISOString() });
-    const unwrittenAt = (seq) => findLast(unwritten, { seq });
-
-    async function strokeIdAt(position) {
-        if (position === 0) return 'start';
-        return (unwrittenAt(position) ?? (await pages.readEntry(position))).id;
+    async function close() {
+        isClosed = true;
+        saveBrush.flush();
+        await autosave.close();
+        stopNoting();
     }
 
-    async function removeAbandoned() {
-        const { strokeCount, maskPath, thumbnailPath } = record;
-        const lastId = await strokeIdAt(strokeCount);
-        await caches.remove(({ kind, path, position, strokeId }) =>
-            kind === 'snapshot'
-                ? position > strokeCount || (position === strokeCount && strokeId !== lastId)
-                : path !== maskPath && path !== thumbnailPath,
-        );
-        await pages.removeAbandoned(record);
+    try {
+        autosave.storeUnfinished();
+        await losses.checkOnOpening();
+    } catch (error) {
+        await close();
+        throw error;
     }
 
-    // The file gets a new name, is then recorded, and only then is the old one deleted.
-    async function replaceFile(description, bytes) {
-        const { kind, position } = description;
-        const path = await caches.write(description, bytes);
-        if (kind !== 'snapshot') await update({ [`${kind}Path`]: path });
-        await caches.remove(
-            (old) =>
-                old.kind === kind &&
-                old.path !== path &&
-                (kind !== 'snapshot' || old.position === position),
-        );
-    }
-
-    if (unrecorded) {
-        queue.push(() => pages.rewritePageOf(unrecorded.cursor));
-        queueUpdate(unrecorded);
-    }
-    if (record.historyLost) queue.status.set({ loss: historyLost() });
-    if (record.historyLost) queueUpdate({ historyLost: false });
-    queue.attempt(removeAbandoned);
-    queue.attempt(async () => (await readLabel(record.id)).id === record.id || writeLabel(record));
+    const { cursor, strokeCount, brush } = autosave.record();
+    const caches = createDraftCaches({ autosave, cacheFiles, losses, isOpen });
+    const hasRescuedMask = (seq) =>
+        cacheFiles.masks().some((it) => it.position === seq && isRescued(it, autosave.record()));
 
     return {
-        opened: { cursor: record.cursor, strokeCount: record.strokeCount, brush: record.brush },
-        status: queue.status,
+        opened: { cursor, strokeCount, brush: { ...FORMAT_1_SWITCHES, ...brush } },
+        status,
+        caches,
         async readPhoto() {
-            const jpeg = await files.read(record.originalPath);
-            if (!jpeg || readHeader(jpeg).isCutOff) throw damagedDraft();
+            const jpeg = await files.read(storedRecord.originalPath);
+            if (!jpeg || !isWholeOriginal(jpeg, storedRecord)) throw damagedDraft();
             return jpeg;
         },
-        setTarget() {},
+        // Mode 'lost' means that the state after this stroke is its stored mask, if it has one, and
+        // otherwise the state before. A rescued mask stands in for a readable stroke too, as it
+        // holds more than the strokes can paint.
+        async strokeAt(seq) {
+            const stroke = await losses.readStroke(seq);
+            const isReplaced = stroke && hasRescuedMask(seq) && (await caches.readMask(seq));
+            return stroke && !isReplaced ? stroke : { seq, mode: 'lost' };
+        },
 
         append(drawn) {
-            const stroke = { id: randomUUID(), draftId: record.id, ...drawn };
-            const changes = { strokeCount: stroke.seq, cursor: stroke.seq, ...edited() };
-            unwritten.push(stroke);
-            queue.push(async () => {
-                const isBranch = stroke.seq <= record.strokeCount;
-                await pages.write(stroke, record.revision + 1);
-                await update({ ...changes, revision: record.revision + 1 });
-                unwritten.shift();
-                if (isBranch) await removeAbandoned().catch(() => {});
-            });
+            if (drawn.seq <= autosave.record().strokeCount) tidying.noteBranch(drawn.seq);
+            const stroke = { id: randomUUID(), draftId: id, ...drawn };
+            autosave.addStroke(stroke, { ...editedNow(), version: FORMAT_VERSION });
         },
-        moveCursor: (cursor) => queueUpdate({ cursor, ...edited() }),
+        // Completes a Smart stroke whose finger lifted before the photo had answered.
+        setTarget: (seq, { targetLab, match }) => autosave.amendStroke({ seq, targetLab, match }),
+        moveCursor: (position) => autosave.update({ cursor: position, ...editedNow() }),
         setBrush: saveBrush,
-        strokeAt: async (seq) => unwrittenAt(seq) ?? pages.read(seq),
-
-        caches: {
-            nearestMask: caches.nearest,
-            hasMask: async (kind, position) =>
-                caches.has(kind, position, await strokeIdAt(position)),
-            // Null if there is no good one. At position 0 that means a blank start.
-            async readMask(position) {
-                if (position > 0) return caches.read(position, await strokeIdAt(position));
-                return record.startMaskPath && files.read(record.startMaskPath);
-            },
-            discardMask(position) {
-                if (position === 0) throw damagedDraft();
-                caches.remove((file) => file.position === position);
-            },
-            async keepMask(kind, position, png) {
-                const strokeId = await strokeIdAt(position);
-                return queue.attempt(() => replaceFile({ kind, position, strokeId }, png));
-            },
-            hasThumbnail: async () => false,
-            readThumbnail: async () => null,
-            keepThumbnail: (position, jpeg) =>
-                queue.attempt(() => replaceFile({ kind: 'thumbnail' }, jpeg)),
-        },
+        // Until this is called, the loss is reported again at every opening.
+        acknowledgeLoss: () => autosave.updateIfPossible({ untoldLoss: null }),
 
         // Resolves to whether every change is stored.
         flush() {
             saveBrush.flush();
-            return queue.flush();
+            return autosave.flush();
         },
-        async close() {
-            saveBrush.flush();
-            await queue.attempt(removeAbandoned);
-            await queue.close();
-        },
+        close,
     };
 }

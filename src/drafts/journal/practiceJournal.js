@@ -1,5 +1,5 @@
-import { DEFAULT_BRUSH } from '../../painting/brush';
 import { createStore } from '../../utilities/store';
+import { startingBrush } from '../startingBrush';
 
 // It claims to have everything, so that nothing is encoded for it.
 const NO_CACHES = {
@@ -17,7 +17,7 @@ const NO_CACHES = {
 export async function openPracticeJournal(jpeg) {
     const strokes = [];
     return {
-        opened: { cursor: 0, strokeCount: 0, brush: DEFAULT_BRUSH },
+        opened: { cursor: 0, strokeCount: 0, brush: await startingBrush() },
         status: createStore({ failure: null, loss: null }),
         caches: NO_CACHES,
         readPhoto: async () => jpeg,
@@ -28,6 +28,7 @@ export async function openPracticeJournal(jpeg) {
         strokeAt: async (seq) => strokes[seq - 1],
         moveCursor() {},
         setBrush() {},
+        acknowledgeLoss() {},
         flush: async () => true,
         async close() {},
     };

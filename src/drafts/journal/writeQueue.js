@@ -1,54 +1,57 @@
 import { Mutex } from 'async-mutex';
-import { createStore } from '../../utilities/store';
-import { notSaving } from '../problems';
+import StorageError from '../../device/StorageError';
 
 const RETRY_MS = 2000;
 
-// Runs writes in order, and repeats one that fails until it succeeds. None is ever skipped, so
-// what is stored is always a state that the user has been in.
-export function createWriteQueue() {
-    const disk = new Mutex();
-    const status = createStore({ failure: null, loss: null });
+// Writes changes in order. One that fails holds up those behind it, so what is stored is always a
+// state that the user has been in. Only a change that `isOptional` is dropped when it fails.
+// `onSettled` is given the error that stopped the queue, or null once it is empty.
+export function createWriteQueue(write, onSettled) {
+    const turn = new Mutex();
     const pending = [];
     let retry = null;
+    let isClosed = false;
+
+    async function writePending() {
+        while (pending.length > 0) {
+            try {
+                await write(pending[0]);
+            } catch (error) {
+                if (!pending[0].isOptional) return error;
+            }
+            pending.shift();
+        }
+        return null;
+    }
 
     async function drain() {
+        if (isClosed) return pending.length === 0;
         clearTimeout(retry);
-        try {
-            while (pending.length > 0) {
-                await pending[0]();
-                pending.shift();
-            }
-        } catch {
-            retry = setTimeout(flush, RETRY_MS);
-        }
-        status.set({ failure: pending.length > 0 ? (status.get().failure ?? notSaving()) : null });
-        return pending.length === 0;
+        const error = await writePending();
+        // Any other error would only happen again.
+        if (error instanceof StorageError) retry = setTimeout(flush, RETRY_MS);
+        onSettled(error);
+        return !error;
     }
 
     // Resolves to whether everything is stored.
     function flush() {
-        return disk.runExclusive(drain);
+        return turn.runExclusive(drain);
     }
 
     return {
-        status,
+        pending: () => pending,
         flush,
-        push(write) {
-            pending.push(write);
+        push(change) {
+            pending.push(change);
             flush();
         },
-        // For what can be done without: tried once, after all else. Resolves to whether it was done.
-        attempt: (write) =>
-            disk
-                .runExclusive(async () => (await drain()) && write().then(() => true))
-                .catch(() => false),
         // A last try; what still fails is given up.
         close: () =>
-            disk.runExclusive(async () => {
+            turn.runExclusive(async () => {
                 await drain();
+                isClosed = true;
                 clearTimeout(retry);
-                pending.length = 0;
             }),
     };
 }

@@ -20,6 +20,7 @@ function withTarget(photo, stroke) {
 
 // Applying a stroke at full size as a task: a step for each few tiles, then the new mask.
 export function strokeTask(graphics, photo, before, stroke) {
+    if (stroke.mode === 'lost') return { steps: [], finish: () => before };
     const plan = planStroke(withTarget(photo, stroke), 0, { ...boundsOf(photo), scale: 1 });
     const sources = { before, soFar: before, photoUnder: (rect) => blockAt(photo, rect) };
     const changes = new Array(Math.ceil(plan.tiles.length / TILES_PER_READ)).fill(null);

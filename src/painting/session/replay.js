@@ -41,7 +41,9 @@ export function createReplay(darkroom, journal) {
 
     async function applySome(seq, cursor) {
         if (applying?.seq !== seq) {
-            const stepCount = await darkroom.beginStroke(await journal.strokeAt(seq));
+            const stroke = await journal.strokeAt(seq);
+            if (stroke.mode === 'lost' && (await journal.readMask(seq))) return load(seq, cursor);
+            const stepCount = await darkroom.beginStroke(stroke);
             applying = { seq, stepCount, step: 0 };
         }
         if (applying.step < applying.stepCount) {

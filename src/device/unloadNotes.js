@@ -1,0 +1,6 @@
+// A tablet has no page to unload: its app is given time to finish its writes.
+export default {
+    read: () => null,
+    remove() {},
+    writeOnUnload: () => () => {},
+};
