@@ -13,6 +13,7 @@ import CrashPage from './src/components/CrashPage';
 import { ICON_FONT } from './src/components/Icon';
 import { NoticeProvider } from './src/components/NoticeProvider';
 import TapShield from './src/components/TapShield';
+import ViewCamera from './src/device/ViewCamera';
 import EditorScreen from './src/screens/Editor';
 import FacebookAlbumsScreen from './src/screens/FacebookAlbums';
 import FacebookPhotosScreen from './src/screens/FacebookPhotos';
@@ -33,6 +34,7 @@ export default function App() {
 
     return (
         <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
+            <ViewCamera />
             <SafeAreaProvider>
                 <StatusBar style="light" />
                 <TapShield>

@@ -1,21 +1,31 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
-import { scheduleOnUI } from 'react-native-worklets';
+import { runOnUIAsync, scheduleOnUI } from 'react-native-worklets';
 
 const { SkiaViewApi } = globalThis;
 
-// What the `picture` prop does, but on the thread that draws: from any other, a picture that is
+// What the `picture` prop does, but on the thread that draws: from any other, a drawing that is
 // set during a draw is not shown. The view keeps its own reference.
-function showPicture(nativeId, picture) {
+function setDrawing(nativeId, drawing) {
     'worklet';
-    SkiaViewApi.setJsiProperty(nativeId, 'picture', picture);
-    picture.dispose();
+    SkiaViewApi.setJsiProperty(nativeId, 'picture', drawing);
+    drawing.dispose();
 }
 
+function doNothing() {
+    'worklet';
+}
+
+// Both methods dispose of the drawing. Skia's view always draws the whole of it.
 export default function PictureSurface({ ref, size }) {
     const view = useRef(null);
     useImperativeHandle(ref, () => ({
-        showAndDispose: (picture) => scheduleOnUI(showPicture, view.current.nativeId, picture),
+        show: (drawing) => scheduleOnUI(setDrawing, view.current.nativeId, drawing),
+        async showAndWait(drawing) {
+            await runOnUIAsync(setDrawing, view.current.nativeId, drawing);
+            // The view has queued its draw on that thread, so this comes after it.
+            await runOnUIAsync(doNothing);
+        },
     }));
     return <SkiaPictureView ref={view} colorSpace="srgb" pointerEvents="none" style={size} />;
 }

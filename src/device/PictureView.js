@@ -1,23 +1,25 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import PictureSurface from './PictureSurface';
 
-// Shows Skia pictures without a React render. `ref.requestDraw(record)` draws, at most once a
-// frame, the picture that `record` returns.
+// Shows Skia drawings without a React render. `ref.requestDraw(nextFrame)` calls `nextFrame` at
+// most once a frame. That gives null if nothing is new, or { drawing, changed }, where the
+// optional `changed` is the rectangle in which it differs from the last.
 export default function PictureView({ ref, size }) {
     const surface = useRef(null);
-    const frame = useRef(null);
+    const request = useRef(null);
     const latest = useRef(null);
 
     useImperativeHandle(ref, () => ({
-        requestDraw(record) {
-            latest.current = record;
-            frame.current ??= requestAnimationFrame(() => {
-                frame.current = null;
-                surface.current.showAndDispose(latest.current());
+        requestDraw(nextFrame) {
+            latest.current = nextFrame;
+            request.current ??= requestAnimationFrame(() => {
+                request.current = null;
+                const frame = latest.current();
+                if (frame) surface.current.show(frame.drawing, frame.changed);
             });
         },
     }));
-    useLayoutEffect(() => () => cancelAnimationFrame(frame.current), []);
+    useLayoutEffect(() => () => cancelAnimationFrame(request.current), []);
 
     return <PictureSurface ref={surface} size={size} />;
 }

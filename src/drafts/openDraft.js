@@ -1,53 +1,66 @@
 import { randomUUID } from 'expo-crypto';
-import pixelEngine from '../device/pixelEngine';
-import { createSession } from '../painting/session/session';
+import { createSession } from '../painting/session';
+import { onPhotoThread } from '../painting/threads/threads';
+import { createStore } from '../utilities/store';
 import { lockDraft } from './draftLock';
 import { openDraftJournal } from './journal/draftJournal';
 import { openPracticeJournal } from './journal/practiceJournal';
 import { damagedDraft, deletedDraft, newerDraft } from './problems';
 import { readOrRecover } from './recovery';
 
-const { darkroom } = pixelEngine;
 const REFUSALS = { damaged: damagedDraft, newer: newerDraft, missing: deletedDraft };
 
-// `load` opens a photo in the darkroom and gives { photo, journal } and anything else of use.
-async function openForEditing(id, onFault, load) {
-    const release = await lockDraft(id);
-    const finish = () => darkroom.closePhoto().finally(release);
+// For Home, which repairs thumbnails only while no photo is open, and shows each new one.
+export const editing = createStore({ openPhotos: 0, storedThumbnails: 0 });
+
+const count = (name, change) => editing.set({ [name]: editing.get()[name] + change });
+
+// `load` gives { photo, journal }, and anything else of use to the screen.
+async function openForEditing(id, load) {
+    let giveWay = null;
+    const wanted = new Promise((resolve) => (giveWay = resolve));
+    const unlock = await lockDraft(id, giveWay);
+    const release = () => unlock().finally(() => count('openPhotos', -1));
+    count('openPhotos', 1);
     try {
         const loaded = await load();
-        const session = createSession({
-            ...loaded,
-            graphics: pixelEngine.graphics(),
-            darkroom,
-            onFault,
-        });
-        const close = () => session.close().then(loaded.journal.close).finally(finish);
-        return { ...loaded, session, close };
+        const session = createSession({ ...loaded.photo, id }, loaded.journal);
+
+        // The caches go on being written, but only until something else needs a turn.
+        async function close() {
+            await Promise.race([wanted, session.storeCaches()]);
+            session.close();
+            await loaded.journal.close();
+        }
+
+        return { ...loaded, session, close: () => close().finally(release) };
     } catch (error) {
-        await finish();
+        await release();
         throw error;
     }
 }
 
-// Resolves to { record, session, journal, close }.
-// `onFault(error, canGoOn)` is called whenever a state of the history cannot be shown.
-export function openDraft(id, onFault) {
-    return openForEditing(id, onFault, async () => {
+function countingThumbnails(journal) {
+    const keepThumbnail = (...args) =>
+        journal.caches.keepThumbnail(...args).then(() => count('storedThumbnails', 1));
+    return { ...journal, caches: { ...journal.caches, keepThumbnail } };
+}
+
+// Resolves to { record, session, journal, close }, without waiting for the photo.
+export function openDraft(id) {
+    return openForEditing(id, async () => {
         const { condition, record } = await readOrRecover(id);
         if (!record) throw REFUSALS[condition]();
-        const journal = await openDraftJournal(record);
-        const photo = await darkroom.openPhoto(id, await journal.readPhoto());
-        if (photo?.width !== record.width || photo.height !== record.height) throw damagedDraft();
-        return { record, photo, journal };
+        const photo = { width: record.width, height: record.height };
+        return { record, photo, journal: countingThumbnails(await openDraftJournal(record)) };
     });
 }
 
 // The same editing on a JPEG, without making a draft.
-export function openPractice(jpeg, onFault) {
+export function openPractice(jpeg) {
     const id = randomUUID();
-    return openForEditing(id, onFault, async () => ({
-        photo: await darkroom.openPhoto(id, jpeg),
+    return openForEditing(id, async () => ({
+        photo: await onPhotoThread('openPhoto', id, jpeg),
         journal: await openPracticeJournal(jpeg),
     }));
 }

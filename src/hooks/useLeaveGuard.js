@@ -12,7 +12,7 @@ const UNSAVED = {
     confirm: { label: 'Leave', tone: 'danger' },
 };
 
-// However the user leaves the Editor, their work and its thumbnail are stored first.
+// However the user leaves the Editor, their strokes are stored first.
 export default function useLeaveGuard({ session, journal }, isFailing) {
     const navigation = useNavigation();
     const { ask } = useNotices();
@@ -20,8 +20,7 @@ export default function useLeaveGuard({ session, journal }, isFailing) {
 
     usePreventRemove(true, ({ data }) =>
         runAlone(async () => {
-            session.canvas.touches.interrupt();
-            await session.storeThumbnail();
+            session.input.touches.interrupt();
             if ((await journal.flush()) || (await ask(UNSAVED))) navigation.dispatch(data.action);
         }),
     );

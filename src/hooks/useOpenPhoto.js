@@ -1,37 +1,52 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { CANNOT_OPEN } from '../drafts/problems';
+import Problem from '../utilities/Problem';
 import useNotices from './useNotices';
 
+const cannotDraw = (fault) => ({
+    title: 'The picture could not be drawn',
+    message: `${fault.message} None of your strokes are lost.`,
+    dismissLabel: 'Leave',
+    confirm: { label: 'Retry' },
+});
+
 // Keeps what `open()` resolves to, a draft or the practice photo, open for as long as the screen
-// is. Null until then. If the photo cannot be shown at all, the user is told and `leave` called.
+// is. Null until then. If the photo cannot be shown, the user is told and `leave` called.
 export default function useOpenPhoto(open, leave) {
     const [opened, setOpened] = useState(null);
-    const { explain } = useNotices();
+    const [fault, setFault] = useState(null);
+    const { ask, explain } = useNotices();
 
-    const report = useEffectEvent((error, canGoOn) => {
-        explain(error, canGoOn ? 'That step could not be shown' : CANNOT_OPEN);
-        if (!canGoOn) leave();
+    const report = useEffectEvent(async (error) => {
+        if (!opened || error instanceof Problem) explain(error, CANNOT_OPEN);
+        else if (await ask(cannotDraw(error))) return opened.session.catchUp();
+        leave();
     });
 
     useEffect(() => {
-        let isWanted = true;
-        const onFault = (error, canGoOn) => isWanted && report(error, canGoOn);
-        const opening = open(onFault);
-        opening.then(setOpened, onFault);
+        if (fault) report(fault);
+    }, [fault]);
+
+    useEffect(() => {
+        const opening = open();
+        opening.then(setOpened, setFault);
         return () => {
-            isWanted = false;
-            opening.then(({ close }) => close(), onFault);
+            opening.then(({ close }) => close(), setFault);
         };
     }, [open]);
 
     useEffect(() => {
         if (!opened) return;
-        const { suspend, resume } = opened.session;
+        const { picture, catchUp, storeCaches } = opened.session;
+        const unsubscribe = picture.subscribe(() => setFault(picture.get().fault));
         const subscription = AppState.addEventListener('change', (state) =>
-            state === 'active' ? resume() : suspend(),
+            state === 'active' ? catchUp() : storeCaches(),
         );
-        return () => subscription.remove();
+        return () => {
+            unsubscribe();
+            subscription.remove();
+        };
     }, [opened]);
 
     return opened;

@@ -15,7 +15,7 @@ export default function useTutorialOffer(session, onAccept) {
     const { ask } = useNotices();
 
     const offer = useEffectEvent(async ({ tutorialDone, tutorialOffered }) => {
-        if (tutorialDone || tutorialOffered || session.canvas.isPainting()) return;
+        if (tutorialDone || tutorialOffered || session.input.isPainting()) return;
         changeSettings({ tutorialOffered: true });
         if (await ask(OFFER)) onAccept();
     });

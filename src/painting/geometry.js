@@ -43,56 +43,23 @@ export function splitRect(rect, side) {
     return pieces;
 }
 
-export function isInside(point, size) {
-    return point.x >= 0 && point.y >= 0 && point.x < size.width && point.y < size.height;
+export function unite(a, b) {
+    const x = Math.min(a.x, b.x);
+    const y = Math.min(a.y, b.y);
+    const width = Math.max(a.x + a.width, b.x + b.width) - x;
+    return { x, y, width, height: Math.max(a.y + a.height, b.y + b.height) - y };
 }
 
-function cornersOf({ x, y, width, height }) {
-    return [
-        { x, y },
-        { x: x + width, y },
-        { x, y: y + height },
-        { x: x + width, y: y + height },
-    ];
-}
-
-function pointToSegment(point, from, to) {
-    const dx = to.x - from.x;
-    const dy = to.y - from.y;
-    const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-    const t = Math.min(1, Math.max(0, along));
-    return Math.hypot(point.x - from.x - t * dx, point.y - from.y - t * dy);
-}
-
-function pointToRect(point, rect) {
-    return Math.hypot(
-        Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width),
-        Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height),
-    );
-}
-
-function crosses(from, to, corners) {
-    const sides = corners.map(
-        ({ x, y }) => (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x),
-    );
-    return (
-        Math.max(from.x, to.x) >= corners[0].x &&
-        Math.min(from.x, to.x) <= corners[3].x &&
-        Math.max(from.y, to.y) >= corners[0].y &&
-        Math.min(from.y, to.y) <= corners[3].y &&
-        Math.min(...sides) <= 0 &&
-        Math.max(...sides) >= 0
-    );
-}
-
-// How far the rectangle's nearest and farthest points are from the segment.
-export function distanceRange(from, to, rect) {
-    const corners = cornersOf(rect);
-    const distances = corners.map((corner) => pointToSegment(corner, from, to));
-    return {
-        nearest: crosses(from, to, corners)
-            ? 0
-            : Math.min(pointToRect(from, rect), pointToRect(to, rect), ...distances),
-        farthest: Math.max(...distances),
+// The first point of a segment that lies in a rectangle, or null.
+export function entryPoint(from, to, rect) {
+    const spanAlong = (axis, side) => {
+        const step = to[axis] - from[axis];
+        const offset = rect[axis] - from[axis];
+        if (step === 0) return offset <= 0 && offset + rect[side] >= 0 ? [0, 1] : [1, 0];
+        return [offset / step, (offset + rect[side]) / step].sort((a, b) => a - b);
     };
+    const [across, down] = [spanAlong('x', 'width'), spanAlong('y', 'height')];
+    const t = Math.max(0, across[0], down[0]);
+    if (t > Math.min(1, across[1], down[1])) return null;
+    return { x: from.x + t * (to.x - from.x), y: from.y + t * (to.y - from.y) };
 }

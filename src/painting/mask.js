@@ -51,9 +51,9 @@ export function isPainted(mask, rect) {
     return tilesUnder(mask, rect).some((index) => mask.tiles[index]);
 }
 
-// Copies the part where two pixel rectangles overlap.
-export function copyOverlap(source, sourceRect, target, targetRect, bytesPerPixel) {
-    const area = intersect(sourceRect, targetRect);
+// Copies the part where two pixel rectangles overlap, or only what lies `within` it.
+export function copyOverlap(source, sourceRect, target, targetRect, bytesPerPixel, within) {
+    const area = within ?? intersect(sourceRect, targetRect);
     const length = area.width * bytesPerPixel;
     let from = ((area.y - sourceRect.y) * sourceRect.width + area.x - sourceRect.x) * bytesPerPixel;
     let to = ((area.y - targetRect.y) * targetRect.width + area.x - targetRect.x) * bytesPerPixel;
@@ -72,4 +72,17 @@ export function maskBytes(mask, rect) {
             copyOverlap(mask.tiles[index], tileRect(mask, index), bytes, rect, 1);
     });
     return bytes;
+}
+
+// Whether two masks of one size differ in any pixel.
+export function differs(mask, other) {
+    const wordsOf = (tile) => new Int32Array(tile ? tile.buffer : (TILE * TILE) / 4);
+    return mask.tiles.some((tile, index) => {
+        if (tile === other.tiles[index]) return false;
+        const a = wordsOf(tile);
+        const b = wordsOf(other.tiles[index]);
+        let left = a.length;
+        while (left > 0 && a[left - 1] === b[left - 1]) left--;
+        return left > 0;
+    });
 }

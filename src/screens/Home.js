@@ -9,6 +9,7 @@ import TitleBand from '../components/TitleBand';
 import useDraftMenu from '../hooks/useDraftMenu';
 import useDrafts from '../hooks/useDrafts';
 import useLibraryImport from '../hooks/useLibraryImport';
+import useThumbnailRepair from '../hooks/useThumbnailRepair';
 import { common } from '../styles/theme';
 
 export default function HomeScreen({ navigation }) {
@@ -21,6 +22,7 @@ export default function HomeScreen({ navigation }) {
     const openEditor = useCallback((draftId) => goTo('Editor', { draftId }), [goTo]);
     const { isImporting, startImport } = useLibraryImport(openEditor);
     const openMenu = useDraftMenu(refresh);
+    useThumbnailRepair({ drafts, refresh, isImporting });
 
     return (
         <View style={common.page}>

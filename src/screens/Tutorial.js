@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import OpeningMessage from '../components/editor/OpeningMessage';
+import OpeningPage from '../components/editor/OpeningPage';
 import TutorialCard from '../components/editor/TutorialCard';
 import Workspace from '../components/editor/Workspace';
 import readBundledFile from '../device/bundledFile';
@@ -8,7 +8,7 @@ import { openPractice } from '../drafts/openDraft';
 import useOpenPhoto from '../hooks/useOpenPhoto';
 import { TUTORIAL_PHOTO, TUTORIAL_STEPS } from '../utilities/tutorialSteps';
 
-const openPhoto = async (onFault) => openPractice(await readBundledFile(TUTORIAL_PHOTO), onFault);
+const openPhoto = async () => openPractice(await readBundledFile(TUTORIAL_PHOTO));
 
 // With a `draftId`, it stands in for that draft's Editor and returns there.
 export default function TutorialScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ export default function TutorialScreen({ navigation, route }) {
         leave();
     }
 
-    if (!practice) return <OpeningMessage />;
+    if (!practice) return <OpeningPage onBack={leave} />;
     return (
         <Workspace
             session={practice.session}

@@ -16,3 +16,12 @@ export function createStore(initialState) {
         },
     };
 }
+
+// Resolves once a store's state passes a test.
+export function until(store, isReached) {
+    return new Promise((resolve) => {
+        const check = () => isReached(store.get()) && resolve(stop());
+        const stop = store.subscribe(check);
+        check();
+    });
+}

@@ -26,7 +26,7 @@ test('a draft of format version 1 opens whole, with its undo and redo', async ()
     const photo = await decode(tablet.documents(record.originalPath));
     const editor = await app.open(id);
     expect(record.title).toBe('Version one');
-    expect(editor.session.store.get()).toMatchObject({
+    expect({ ...editor.position(), ...editor.session.tools.get() }).toMatchObject({
         cursor: 21,
         strokeCount: 23,
         brush: painted.at(-1).brush,

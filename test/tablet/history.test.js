@@ -52,6 +52,8 @@ test('any run of paint, undo, redo and restart gives the mask of a straight repl
             ]) {
                 if (kind === 'paint') {
                     const added = randomStrokes(seed, count, SIZE, { largestBrush: 60 });
+                    // An Erase that changes nothing would not start a branch.
+                    if (added[0].mode === 'erase') added[0].mode = 'color';
                     added.forEach(editor.paint);
                     strokes = [...strokes.slice(0, cursor), ...added];
                     cursor = strokes.length;

@@ -1,4 +1,4 @@
-import { createTouchReader } from '../../src/painting/session/touches';
+import { createTouchReader } from '../../src/painting/input/touches';
 
 const handlers = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn()]));
 const finger = (id, x) => [{ id, x, y: 0 }];

@@ -2,9 +2,9 @@ import { Skia, TileMode } from '@shopify/react-native-skia';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PictureView from '../../device/PictureView';
-import pixelEngine from '../../device/pixelEngine';
 import { brushProfile } from '../../painting/brush';
 import { boundsOf } from '../../painting/geometry';
+import graphics from '../../painting/gpu/mainGraphics';
 import { disposing } from '../../painting/gpu/skiaObjects';
 import { common, palette } from '../../styles/theme';
 
@@ -39,9 +39,9 @@ export default function BrushDot({ brush, isSmall }) {
 
     useEffect(() => {
         const bounds = boundsOf({ width: side, height: side });
-        view.current.requestDraw(() =>
-            pixelEngine.graphics().record(bounds, (canvas) => drawDot(canvas, brush, side)),
-        );
+        view.current.requestDraw(() => ({
+            drawing: graphics.makeDrawing(bounds, (canvas) => drawDot(canvas, brush, side)),
+        }));
     }, [brush, side]);
 
     return (

@@ -21,7 +21,7 @@ const TOLERANCE = {
 };
 
 export default function BrushPanel({ session, top, onClose }) {
-    const { mode, brush } = useStore(session.store);
+    const { mode, brush } = useStore(session.tools);
     const isNarrow = useIsNarrow();
     const sliders = mode === 'smart' ? [...SLIDERS, TOLERANCE] : SLIDERS;
 

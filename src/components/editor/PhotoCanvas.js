@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { claimCanvasInput } from '../../device/browserEvents';
 import PictureView from '../../device/PictureView';
-import ThumbnailCamera from '../../device/ThumbnailCamera';
 import useStore from '../../hooks/useStore';
-import { THUMBNAIL_QUALITY, thumbnailSize } from '../../painting/outputSize';
 import { common, palette } from '../../styles/theme';
 import BrushPointer from './BrushPointer';
+import CatchUpNotice from './CatchUpNotice';
 import OpeningMessage from './OpeningMessage';
 import TouchMark from './TouchMark';
 
@@ -26,28 +25,28 @@ function touchGesture(touches) {
 
 // `markedPath` is a list of image points: where the tutorial says to touch, then to drag.
 export default function PhotoCanvas({ session, markedPath = [] }) {
-    const { canvas, photo, setCamera } = session;
-    const { isBusy, hasPicture } = useStore(session.store);
+    const { input } = session;
+    const { isBusy, hasPicture } = useStore(session.picture);
     const { scale: ratio } = useWindowDimensions();
     const [size, setSize] = useState(null);
     const area = useRef(null);
     const view = useRef(null);
     const pointer = useSharedValue(null);
     const placement = useSharedValue(null);
-    const gesture = useMemo(() => touchGesture(canvas.touches), [canvas]);
+    const gesture = useMemo(() => touchGesture(input.touches), [input]);
 
-    useEffect(() => claimCanvasInput(area.current, canvas.zoomAt), [canvas]);
+    useEffect(() => claimCanvasInput(area.current, input.zoomAt), [input]);
     useEffect(() => {
         if (!size) return;
-        return canvas.attach({
+        return session.attach({
             size: { ...size, ratio },
-            requestDraw: (record) => view.current?.requestDraw(record),
+            requestDraw: (nextFrame) => view.current?.requestDraw(nextFrame),
             showGuides(guides) {
                 pointer.set(guides.pointer);
                 placement.set(guides.placement);
             },
         });
-    }, [canvas, size, ratio, pointer, placement]);
+    }, [session, size, ratio, pointer, placement]);
 
     function measure({ nativeEvent: { layout } }) {
         const width = Math.floor(layout.width);
@@ -58,11 +57,6 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
 
     return (
         <View ref={area} onLayout={measure} style={styles.area}>
-            <ThumbnailCamera
-                ref={setCamera}
-                pixels={thumbnailSize(photo)}
-                quality={THUMBNAIL_QUALITY}
-            />
             <GestureDetector gesture={gesture}>
                 <View
                     accessible
@@ -87,6 +81,7 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
             ) : (
                 <OpeningMessage />
             )}
+            <CatchUpNotice progress={session.progress} />
             <BrushPointer pointer={pointer} />
         </View>
     );

@@ -21,7 +21,9 @@ export default function Toolbar({
     onExport,
     onLayout,
 }) {
-    const { mode: chosenMode, cursor, strokeCount, isBusy } = useStore(session.store);
+    const { mode: chosenMode } = useStore(session.tools);
+    const { cursor, strokeCount } = useStore(session.history);
+    const { isBusy } = useStore(session.picture);
     const isNarrow = useIsNarrow();
     const named = (label, icon) => ({ label, icon, isMarked: label === markedTool });
 

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { randomUUID } from 'expo-crypto';
 import files from '../../device/files';
-import pixelEngine from '../../device/pixelEngine';
 import scratchFiles from '../../device/scratchFiles';
+import { onPhotoThread } from '../../painting/threads/threads';
 import { eraseDraft } from '../deleteDraft';
 import { startEditClock } from '../draftIndex';
 import { withDraftLocked } from '../draftLock';
@@ -32,7 +32,7 @@ async function store(record, jpeg) {
         await writeRecord(record);
         await writeIdentity(record);
     } catch {
-        await pixelEngine.darkroom.closePhoto();
+        await onPhotoThread('closePhoto');
         await eraseDraft(record.id);
         throw lowStorage();
     }

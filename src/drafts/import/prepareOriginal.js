@@ -1,6 +1,6 @@
-import pixelEngine from '../../device/pixelEngine';
 import scratchFiles from '../../device/scratchFiles';
 import decodeToPng from '../../device/systemDecoder';
+import { onPhotoThread } from '../../painting/threads/threads';
 import Problem from '../../utilities/Problem';
 import { MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE } from '../../utilities/photoLimits';
 import { sideTooLong, tooManyPixels, unreadablePhoto } from '../problems';
@@ -16,7 +16,6 @@ function enforceLimits(size) {
 }
 
 async function toOriginal(id, uri) {
-    const { darkroom } = pixelEngine;
     enforceLimits(readSize(await scratchFiles.readStart(uri, HEADER_BYTES)));
     const bytes = await scratchFiles.read(uri);
     const header = readHeader(bytes);
@@ -24,15 +23,15 @@ async function toOriginal(id, uri) {
     if (!header.size || header.isCutOff) return null;
 
     if (header.isUprightSrgbJpeg) {
-        const size = await darkroom.openPhoto(id, bytes);
+        const size = await onPhotoThread('openPhoto', id, bytes);
         return size && { jpeg: bytes, ...size };
     }
-    if (header.suitsSkia) return darkroom.convert(bytes, header.isBareAdobeRgb);
+    if (header.suitsSkia) return onPhotoThread('convert', bytes, header.isBareAdobeRgb);
 
     const png = await decodeToPng({ uri, bytes, header });
     // A raw file's header may describe only its preview.
     enforceLimits(readSize(png));
-    return darkroom.convert(png);
+    return onPhotoThread('convert', png);
 }
 
 // Makes { jpeg, width, height } of a scratch file: upright, sRGB, full size, encoded at most once.

@@ -13,38 +13,34 @@ export function createGraphics(Skia, raster) {
     let canvas = null;
     let stamp = 0;
 
-    function openSurface() {
-        surface = required(raster.makeSurface(SURFACE_SIDE, SURFACE_SIDE + 1));
-        canvas = surface.getCanvas();
-    }
-
-    // A GPU that was lost or refused the work gives stale bytes without complaint, and a mask
-    // made of them would be stored. So a new stamp is drawn under the pixels, and must come back.
-    function read({ width, height }) {
-        stamp = (stamp % 255) + 1;
-        disposing((own) => {
-            const paint = own(Skia.Paint());
-            paint.setAntiAlias(false);
-            paint.setColor(Skia.Color(`rgb(${stamp}, ${255 - stamp}, 0)`));
-            canvas.drawRect({ x: 0, y: height, width: 1, height: 1 }, paint);
-        });
-        const bytes = canvas.readPixels(
-            0,
-            0,
-            imageInfo({ width, height: height + 1 }, PIXELS.rgba),
-        );
-        const end = width * height * 4;
-        if (bytes?.[end] === stamp && bytes[end + 1] === 255 - stamp) return bytes.subarray(0, end);
-        openSurface();
-        throw new Error('The graphics were interrupted. Go back and open the draft again.');
-    }
-
     function paintWith(shader) {
         const paint = Skia.Paint();
         paint.setAntiAlias(false);
-        paint.setBlendMode(BlendMode.Src);
         paint.setShader(shader);
         return paint;
+    }
+
+    const replacing = paintWith(null);
+    replacing.setBlendMode(BlendMode.Src);
+
+    // A GPU that was lost or refused the work gives stale bytes without complaint, and a mask
+    // made of them would be stored. So a new stamp is drawn under the pixels, and must come back.
+    function tryToRender({ width, height }, draw) {
+        if (!surface) {
+            surface = required(raster.makeSurface(SURFACE_SIDE, SURFACE_SIDE + 1));
+            canvas = surface.getCanvas();
+        }
+        draw(canvas);
+        stamp = (stamp % 255) + 1;
+        replacing.setColor(Skia.Color(`rgb(${stamp}, ${255 - stamp}, 0)`));
+        canvas.drawRect({ x: 0, y: height, width: 1, height: 1 }, replacing);
+        const info = imageInfo({ width, height: height + 1 }, PIXELS.rgba);
+        const bytes = canvas.readPixels(0, 0, info);
+        const end = width * height * 4;
+        if (bytes?.[end] === stamp && bytes[end + 1] === 255 - stamp) return bytes.subarray(0, end);
+        surface.dispose();
+        surface = null;
+        return null;
     }
 
     const makeImage = (bytes, size, pixels) =>
@@ -57,14 +53,12 @@ export function createGraphics(Skia, raster) {
     const sample = (image, { filter, mipmap }) =>
         image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap);
 
-    openSurface();
-
     return {
         Skia,
-        canvas: () => canvas,
         paintWith,
         makeImage,
         sample,
+        decode: raster.decode,
         // Null stands for an unpainted area, of which one pixel is enough to upload.
         sampleBytes: (bytes, size, pixels, sampling) =>
             disposing((own) => {
@@ -77,17 +71,23 @@ export function createGraphics(Skia, raster) {
             effects[name] = effects[name] ?? required(Skia.RuntimeEffect.Make(SHADERS[name]));
             return effects[name].makeShaderWithChildren(uniforms, children);
         },
-        // Draws `rect` of a shader at the surface's left edge, from `row` down.
-        fill(shader, rect, row = 0) {
-            disposing((own) => {
-                canvas.save();
-                canvas.translate(-rect.x, row - rect.y);
-                canvas.drawRect(rect, own(paintWith(shader)));
-                canvas.restore();
-            });
+        // The RGBA bytes that `draw(canvas)` leaves. If the GPU drops the work, it is done again.
+        render(size, draw) {
+            const bytes = tryToRender(size, draw) ?? tryToRender(size, draw);
+            if (!bytes) throw new Error('The graphics processor is not responding.');
+            return bytes;
         },
-        read,
-        record: (rect, draw) =>
+        // Within `render`: draws `rect` of a shader along the surface's top edge, from `column` on.
+        fill(shader, rect, column = 0) {
+            replacing.setShader(shader);
+            canvas.save();
+            canvas.translate(column - rect.x, -rect.y);
+            canvas.drawRect(rect, replacing);
+            canvas.restore();
+            replacing.setShader(null);
+        },
+        // What `draw(canvas)` does, as an SkPicture to be played elsewhere.
+        makeDrawing: (rect, draw) =>
             disposing((own) => {
                 const recorder = own(Skia.PictureRecorder());
                 draw(recorder.beginRecording(rect));

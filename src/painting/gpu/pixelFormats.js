@@ -21,3 +21,9 @@ export const SAMPLING = {
 export function imageInfo(size, pixels) {
     return { width: size.width, height: size.height, ...pixels };
 }
+
+// A GPU keeps a texture for reuse only at the same size, so sizes that follow the zoom are
+// rounded up to a few.
+export function reusableSize({ width, height }, step) {
+    return { width: Math.ceil(width / step) * step, height: Math.ceil(height / step) * step };
+}

@@ -1,4 +1,4 @@
-import { RGB_TO_WHITE_RELATIVE_XYZ } from '../color';
+import { MATCH_SHADER } from '../smart/match';
 
 // Everything is computed in float: half has only 16 bits on tablets.
 // The shaders that write a mask pack four neighbouring pixels into one RGBA pixel, so that
@@ -11,14 +11,14 @@ const stroke = `
 uniform shader photo;
 uniform shader before;
 uniform shader soFar;
-uniform float2 photoOffset;
+${MATCH_SHADER}
+
 uniform float outer;
 uniform float fade;
 uniform float opacity;
 uniform float erases;
-uniform float matchesColor;
-uniform float tolerance;
-uniform float3 targetLab;
+uniform float2 photoOffset;
+uniform float maskTop;
 uniform float segmentCount;
 uniform float4 segments[${SEGMENTS_PER_PASS}];
 
@@ -38,26 +38,19 @@ float4 squaredDistance(float4 xs, float y) {
     return nearest;
 }
 
-float matches(float x, float y) {
-    float3 srgb = float3(photo.eval(float2(x, y) + photoOffset).rgb);
-    srgb = floor(srgb * 255.0 + 0.5) / 255.0;
-    float3 linear = mix(srgb / 12.92, pow((srgb + 0.055) / 1.055, float3(2.4)), step(0.04045, srgb));
-    float3 xyz = linear * float3x3(${RGB_TO_WHITE_RELATIVE_XYZ.flat().join(', ')});
-    float3 root = pow(max(xyz, 0.008856), float3(1.0 / 3.0));
-    float3 f = mix(xyz * 7.787037 + 16.0 / 116.0, root, step(0.008856, xyz));
-    float3 off = float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z)) - targetLab;
-    return step(dot(off, off), tolerance * tolerance);
-}
-
 half4 main(float2 at) {
     float4 xs = floor(at.x) * 4.0 + float4(0.5, 1.5, 2.5, 3.5);
     float y = floor(at.y) + 0.5;
     float4 falloff = saturate((outer - sqrt(squaredDistance(xs, y))) / fade);
     if (matchesColor > 0.0 && falloff != float4(0.0)) {
-        falloff *= float4(matches(xs.x, y), matches(xs.y, y), matches(xs.z, y), matches(xs.w, y));
+        float2 first = float2(xs.x, y) + photoOffset;
+        float2 next = float2(1.0, 0.0);
+        falloff *= float4(matches(first), matches(first + next),
+                          matches(first + 2.0 * next), matches(first + 3.0 * next));
     }
-    float4 mask = floor(float4(before.eval(at)) * 255.0 + 0.5);
-    float4 earlier = float4(soFar.eval(at));
+    float2 inMasks = at + float2(0.0, maskTop);
+    float4 mask = floor(float4(before.eval(inMasks)) * 255.0 + 0.5);
+    float4 earlier = float4(soFar.eval(inMasks));
     if (erases > 0.0) {
         return half4(min(earlier, floor(mask - mask * falloff * opacity / 100.0 + 1e-4) / 255.0));
     }
@@ -97,18 +90,24 @@ half4 main(float2 at) {
                  average(first + 2.0 * next).a, average(first + 3.0 * next).a);
 }`;
 
-const coloring = `
+const greying = `
 uniform shader photo;
-uniform shader mask;
-uniform float2 maskOrigin;
 
 float greyOf(float3 color) {
     return dot(color, float3(0.299, 0.587, 0.114));
-}
+}`;
+
+const grey = `${greying}
+half4 main(float2 at) {
+    return half4(half3(greyOf(photo.eval(at).rgb)), 1.0);
+}`;
+
+const coloring = `${greying}
+uniform shader mask;
 
 float3 splashAt(float2 at) {
     float3 color = float3(photo.eval(at).rgb);
-    return mix(float3(greyOf(color)), color, float(mask.eval(at - maskOrigin).a));
+    return mix(float3(greyOf(color)), color, float(mask.eval(at).a));
 }`;
 
 const splash = `${coloring}
@@ -173,4 +172,12 @@ half4 main(float2 at) {
     return half4(half3(mix(linear * 12.92, curved, step(0.0031308, linear))), 1.0);
 }`;
 
-export const SHADERS = { stroke, previewPhoto, previewMask, splash, reducedSplash, fromAdobeRgb };
+export const SHADERS = {
+    stroke,
+    previewPhoto,
+    previewMask,
+    grey,
+    splash,
+    reducedSplash,
+    fromAdobeRgb,
+};

@@ -1,58 +1,91 @@
 'worklet';
 import { brushProfile } from '../brush';
-import { distanceRange, inflate } from '../geometry';
-import { tileArea, tilesUnder } from '../mask';
+import { TILE, tileRect } from '../mask';
 
-// Sorts a stroke's segments, from `firstPoint` on, into the tiles of `frame` that they reach.
+// Segments are judged against cells smaller than a tile, which a brush can cover solidly.
+const CELL = TILE / 4;
+const CELL_RADIUS = CELL * Math.SQRT1_2;
+
+// Works out which of a stroke's segments can be the nearest to some pixel of each tile, so that
+// a long scribble costs what it covers, and not how often it goes over it.
 // A frame is { x, y, width, height, scale }: a rectangle of the photo once it is scaled.
-export function planStroke(stroke, firstPoint, frame) {
-    const profile = brushProfile(stroke.brush, stroke.pixelsPerPoint);
+export function createStrokePlan({ brush, pixelsPerPoint, points }, frame) {
+    const profile = brushProfile(brush, pixelsPerPoint);
     const outer = profile.outer * frame.scale;
     const fade = profile.fade * frame.scale;
-    const place = ({ x, y }) => ({ x: x * frame.scale - frame.x, y: y * frame.scale - frame.y });
-    const reached = new Map();
+    const columns = Math.ceil(frame.width / CELL);
+    const rows = Math.ceil(frame.height / CELL);
+    // Every pixel of a cell is `within` of one of its `segments`.
+    const cells = new Array(columns * rows).fill(null);
+    const tiles = new Map();
 
-    function offer(index, from, to) {
-        const entry = reached.get(index) ?? {
-            index,
-            rect: tileArea(frame, index),
-            segments: [],
-            within: outer,
-        };
-        if (entry.within <= outer - fade) return;
-        const { nearest, farthest } = distanceRange(from, to, entry.rect);
-        if (nearest >= entry.within) return;
-        // A segment that covers the tile solidly makes all others needless.
-        if (farthest <= outer - fade) entry.segments = [];
-        entry.within = Math.min(entry.within, farthest);
-        entry.segments.push({ from, to, nearest });
-        reached.set(index, entry);
+    // Segment i ends at point i. The first is a dot.
+    function segmentAt(i) {
+        const from = points[Math.max(0, i - 1)];
+        const x = from.x * frame.scale - frame.x;
+        const y = from.y * frame.scale - frame.y;
+        const dx = points[i].x * frame.scale - frame.x - x;
+        return { x, y, dx, dy: points[i].y * frame.scale - frame.y - y };
     }
 
-    for (let i = firstPoint; i < stroke.points.length; i++) {
-        const from = place(stroke.points[Math.max(0, i - 1)]);
-        const to = place(stroke.points[i]);
-        const span = {
-            x: Math.min(from.x, to.x),
-            y: Math.min(from.y, to.y),
-            width: Math.abs(to.x - from.x),
-            height: Math.abs(to.y - from.y),
-        };
-        tilesUnder(frame, inflate(span, outer)).forEach((index) => offer(index, from, to));
+    function openCell(column, row) {
+        const cell = { within: outer, segments: [], distances: [] };
+        const index = (row >> 2) * Math.ceil(columns / 4) + (column >> 2);
+        tiles.set(index, (tiles.get(index) ?? []).concat(cell));
+        cells[row * columns + column] = cell;
+        return cell;
     }
 
-    // Every pixel of a tile is `within` of some segment, so a farther one is never the nearest.
-    const tiles = Array.from(reached.values(), ({ index, rect, segments, within }) => ({
-        index,
-        rect,
-        segments: segments.filter(({ nearest }) => nearest <= within),
-    }));
-    return { stroke, outer, fade, tiles };
-}
+    const firstCell = (at, step) =>
+        Math.max(0, Math.floor((at + Math.min(step, 0) - outer) / CELL));
+    const endCell = (at, step) => Math.ceil((at + Math.max(step, 0) + outer) / CELL);
 
-// The rows of a tile that some segments can change.
-export function rowsReached(segments, rect, outer) {
-    const ys = segments.flatMap(({ from, to }) => [from.y - rect.y, to.y - rect.y]);
-    const top = Math.max(0, Math.floor(Math.min(...ys) - outer));
-    return { top, count: Math.min(rect.height, Math.ceil(Math.max(...ys) + outer)) - top };
+    return {
+        outer,
+        fade,
+        // Gives the number of cells looked at, as a measure of the time taken.
+        addSegment(i) {
+            const { x, y, dx, dy } = segmentAt(i);
+            const lengthSquared = dx * dx + dy * dy || 1;
+            const solid = outer - fade;
+            const left = firstCell(x, dx);
+            const right = Math.min(columns, endCell(x, dx));
+            const bottom = Math.min(rows, endCell(y, dy));
+            let effort = 1;
+            for (let row = firstCell(y, dy); row < bottom; row++) {
+                for (let column = left; column < right; column++, effort++) {
+                    const known = cells[row * columns + column];
+                    if (known && known.within < solid) continue;
+                    const toX = (column + 0.5) * CELL - x;
+                    const toY = (row + 0.5) * CELL - y;
+                    const along = (toX * dx + toY * dy) / lengthSquared;
+                    const t = along < 0 ? 0 : along > 1 ? 1 : along;
+                    const distance = Math.hypot(toX - t * dx, toY - t * dy);
+                    if (distance - CELL_RADIUS >= (known ? known.within : outer)) continue;
+                    const cell = known ?? openCell(column, row);
+                    if (distance + CELL_RADIUS < cell.within) cell.within = distance + CELL_RADIUS;
+                    cell.segments.push(i);
+                    cell.distances.push(distance);
+                }
+            }
+            return effort;
+        },
+        tilesReached: () => Array.from(tiles.keys()),
+        // In the tile's own coordinates.
+        segmentsFor(index) {
+            const needed = new Set();
+            tiles.get(index).forEach(({ within, segments, distances }) => {
+                // The segment that covered a cell solidly makes all others needless.
+                const first = within < outer - fade ? segments.length - 1 : 0;
+                for (let n = first; n < segments.length; n++) {
+                    if (distances[n] - CELL_RADIUS < within) needed.add(segments[n]);
+                }
+            });
+            const corner = tileRect(frame, index);
+            return Array.from(needed, (i) => {
+                const { x, y, dx, dy } = segmentAt(i);
+                return { x: x - corner.x, y: y - corner.y, dx, dy };
+            });
+        },
+    };
 }

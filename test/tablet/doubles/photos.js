@@ -1,7 +1,7 @@
 // The picker, the system decoder, the photo library, the share sheet and view capture.
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import sharp from 'sharp';
 import { ImageFormat, mountedViews } from './skia';
 import { nativeCall, tablet } from './tablet';
@@ -77,12 +77,18 @@ export const sharing = {
 };
 
 export const viewShot = {
-    captureRef: ({ current }) =>
-        nativeCall(() => {
+    // The size is in points on iOS, and in pixels on Android.
+    captureRef: ({ current }, { width, height }) =>
+        nativeCall(async () => {
             const view = mountedViews.find(
                 ({ props }) => props.style === current.props.children.props.size,
             );
-            const uri = copyToCache('ReactNative', view.encode(ImageFormat.JPEG));
+            const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+            const jpeg = await sharp(view.encode(ImageFormat.PNG))
+                .resize(width * scale, height * scale, { fit: 'fill' })
+                .jpeg({ quality: 95 })
+                .toBuffer();
+            const uri = copyToCache('ReactNative', jpeg);
             return Platform.OS === 'ios' ? fileURLToPath(uri) : uri;
         }),
     releaseCapture: (place) => fs.rmSync(Platform.OS === 'ios' ? place : fileURLToPath(place)),

@@ -1,23 +1,32 @@
 // The full-size engine alone: no drafts, no session and no thread.
 import { Skia } from '@shopify/react-native-skia';
-import { createRaster } from '../../../src/device/raster';
-import { createDarkroom } from '../../../src/painting/darkroom/darkroom';
-import { maskLevels } from '../../support/pictures';
+import { createJobs } from '../../../src/painting/fullSize/jobs';
+import { createRaster } from '../../../src/painting/gpu/raster';
+import { blankMask } from '../../../src/painting/mask';
+import levelsOf from './levelsOf';
 
 export default async function openEngine(file) {
-    const jobs = createDarkroom(Skia, createRaster(Skia));
-    let position = 0;
-    jobs.openPhoto('photo', new Uint8Array(file));
-    jobs.loadMask(0, null, 0);
+    const jobs = createJobs(Skia, createRaster(Skia));
+    let state = { position: 0, key: 0 };
+    jobs.keepMask(state, blankMask(jobs.openPhoto('photo', new Uint8Array(file))), 0);
+
+    function runTask(kind, ...args) {
+        jobs.begin(kind, args);
+        while (jobs.advance(kind) < 1);
+    }
 
     return {
         // Gives the mask after the stroke.
         apply(stroke) {
-            position += 1;
-            const stepCount = jobs.beginStroke({ ...stroke, seq: position });
-            for (let step = 0; step < stepCount; step++) jobs.runStep('stroke', step);
-            jobs.finishStroke(position, position);
-            return maskLevels(jobs.encodeMask(position));
+            runTask('stroke', stroke, state);
+            state = { position: state.position + 1, key: state.key + 1 };
+            jobs.keepStroke(state, state.position);
+            return levelsOf(jobs.readMask(state));
+        },
+        // Gives the saved JPEG.
+        save(size) {
+            runTask('output', state, size);
+            return Buffer.from(jobs.finish('output'));
         },
     };
 }

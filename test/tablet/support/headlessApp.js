@@ -1,7 +1,8 @@
-// The app below its screens: drafts, the session and the darkroom, on the tablet's modules.
+// The app below its screens: drafts, the session and its threads, on the tablet's modules.
 import fs from 'node:fs';
-import { maskLevels } from '../../support/pictures';
+import { until } from '../../../src/utilities/store';
 import { tablet } from '../doubles/tablet';
+import levelsOf from './levelsOf';
 
 export const draftFiles = (id) => fs.readdirSync(tablet.documents('drafts', id)).sort();
 export const draftFile = (id, start) =>
@@ -11,53 +12,55 @@ export const draftFile = (id, start) =>
         draftFiles(id).find((name) => name.startsWith(start)),
     );
 
-export function until(store, isReached) {
-    return new Promise((resolve) => {
-        const check = () => isReached(store.get()) && resolve(stop());
-        const stop = store.subscribe(check);
-        check();
-    });
-}
+export { until };
 
-function editorFor(draft, darkroom, faults, hasFailed) {
+function editorFor(draft, { onPhotoThread }) {
     const { session } = draft;
-    const { touches } = session.canvas;
+    const { touches } = session.input;
+    const faults = [];
+    let nextFrame = null;
     // A layout point is an image pixel, and the screen has half the photo's resolution.
-    session.canvas.attach({
-        size: { ...session.photo, ratio: 0.5 },
-        requestDraw() {},
+    session.attach({
+        size: { width: session.photo.width, height: session.photo.height, ratio: 0.5 },
+        requestDraw: (next) => (nextFrame = next),
         showGuides() {},
     });
-    session.setCamera({ capture: async () => new Uint8Array(100) });
-    const settled = () => Promise.race([hasFailed, until(session.store, ({ isBusy }) => !isBusy)]);
+    session.picture.subscribe(() => {
+        if (session.picture.get().fault) faults.push(session.picture.get().fault);
+    });
+
+    async function settled() {
+        await until(session.picture, ({ isBusy, fault }) => !isBusy || fault);
+        if (session.picture.get().fault) throw session.picture.get().fault;
+    }
+
+    // Leaves the finger down, and gives the function that lifts it.
+    function trace({ mode, brush, points }) {
+        const [first, ...rest] = points.map(({ x, y }) => [{ id: 0, x, y }]);
+        session.setMode(mode);
+        session.setBrush({ autoTolerance: false, allShades: false, ...brush });
+        touches.down(first, 0);
+        rest.forEach((touch, i) => touches.move(touch, (i + 1) * 8));
+        return () => touches.up(rest.at(-1) ?? first, points.length * 8);
+    }
 
     return {
         ...draft,
         faults,
         settled,
-        paint({ mode, brush, points }) {
-            const [first, ...rest] = points.map(({ x, y }) => [{ id: 0, x, y }]);
-            session.setMode(mode);
-            session.setBrush(brush);
-            touches.down(first, 0);
-            rest.forEach((touch, i) => touches.move(touch, (i + 1) * 8));
-            touches.up(rest.at(-1) ?? first, points.length * 8);
-        },
+        trace,
+        paint: (stroke) => trace(stroke)(),
         step(offset) {
             for (let i = 0; i < Math.abs(offset); i++) (offset < 0 ? session.undo : session.redo)();
         },
-        position() {
-            const { cursor, strokeCount } = session.store.get();
-            return { cursor, strokeCount };
-        },
+        position: session.history.get,
+        // What the screen would draw now: see PictureView.
+        nextFrame: () => nextFrame(),
         async mask() {
             await settled();
-            return maskLevels(await darkroom.encodeMask(session.store.get().cursor));
+            return levelsOf(await onPhotoThread('readMask', session.history.current()));
         },
-        async leave() {
-            await session.storeThumbnail();
-            await draft.close();
-        },
+        leave: draft.close,
     };
 }
 
@@ -65,25 +68,17 @@ function editorFor(draft, darkroom, faults, hasFailed) {
 export function startApp() {
     tablet.restart();
     jest.resetModules();
+    require('../../../src/device/ViewCamera').captureDrawing = require('./drawings').captureDrawing;
     const { createDraft } = require('../../../src/drafts/import/createDraft');
     const { openDraft } = require('../../../src/drafts/openDraft');
-    const { darkroom } = require('../../../src/device/pixelEngine').default;
+    const threads = require('../../../src/painting/threads/threads');
 
     return {
-        darkroom,
         list: require('../../../src/drafts/listDrafts').listDrafts,
         remove: require('../../../src/drafts/deleteDraft').deleteDraft,
         importPhoto: (bytes, name = 'photo.jpg') =>
             createDraft('library', { uri: tablet.copyToCache('ImagePicker', bytes), name }),
-        async open(id) {
-            const faults = [];
-            let fail;
-            const hasFailed = new Promise((_, reject) => (fail = reject));
-            const draft = await openDraft(id, (fault, canGoOn) =>
-                canGoOn ? faults.push(fault) : fail(fault),
-            );
-            return editorFor(draft, darkroom, faults, hasFailed);
-        },
+        open: async (id) => editorFor(await openDraft(id), threads),
     };
 }
 

@@ -1,0 +1,92 @@
+'worklet';
+import { boundsOf } from '../geometry';
+import { createGraphics } from '../gpu/graphics';
+import { strokeTask, WARM_UP_STROKE } from '../gpu/strokeTask';
+import { blankMask } from '../mask';
+import { createMaskCache } from '../maskCache';
+import { chooseTarget } from '../smart/target';
+import { toSrgbJpeg } from './convert';
+import { decodeMask, encodeMask } from './maskFile';
+import { outputTask } from './output';
+import { blockAt, decodePhoto, disposePhoto } from './photo';
+import { reduceMaskTask, reducePhotoTask } from './reduce';
+import { createTasks } from './tasks';
+
+// At 20 MP, room for the strokes on both sides of a snapshot, which a held Undo needs.
+const MASK_BYTES = 88_000_000;
+const TILES_PER_STEP = 8;
+
+// All that a background thread can be asked to do. It holds the open photo and its recent masks
+// at full size, and nothing that cannot be made again. A state is { position, key }: see
+// history.js.
+export function createJobs(Skia, raster) {
+    const graphics = createGraphics(Skia, raster);
+    let open = null;
+
+    function closePhoto() {
+        if (open) disposePhoto(open.photo);
+        open = null;
+    }
+
+    function applying(stroke, before) {
+        const { photo } = open;
+        // A finger can lift before its target is known. The first point then gives the same one.
+        const lacksTarget = stroke.mode === 'smart' && !stroke.targetLab;
+        const target = lacksTarget ? chooseTarget(photo, stroke.points[0], stroke.brush) : null;
+        const sources = {
+            frame: { ...boundsOf(photo), scale: 1 },
+            firstPoint: 0,
+            before,
+            soFar: before,
+            photoUnder: (rect) => blockAt(photo, rect),
+            tilesPerStep: TILES_PER_STEP,
+        };
+        return strokeTask(graphics, { ...stroke, ...target }, sources);
+    }
+
+    // Answers with the states still held, since keeping one mask can evict others.
+    function keepMask(state, mask, cursor) {
+        open.masks.put(state, mask, cursor);
+        return open.masks.states();
+    }
+
+    const TASKS = {
+        stroke: (stroke, before) => applying(stroke, open.masks.get(before)),
+        reducePhoto: (frame, size) => reducePhotoTask(graphics, open.photo, frame, size),
+        // The changes since another state, or since a blank mask if that is null.
+        reduceMask(frame, state, since) {
+            const earlier = since ? open.masks.get(since) : blankMask(open.photo);
+            return reduceMaskTask(graphics, open.masks.get(state), earlier, frame);
+        },
+        output: (state, size) => outputTask(graphics, open.photo, open.masks.get(state), size),
+    };
+
+    return {
+        convert: (file, isBareAdobeRgb) => toSrgbJpeg(graphics, raster, file, isBareAdobeRgb),
+        encodeMask: (mask) => encodeMask(graphics, mask),
+        decodeMask: (file, size) => decodeMask(raster, file, size),
+
+        // Gives its size, or null. An import leaves its photo open for the Editor that follows.
+        openPhoto(id, file) {
+            if (open?.id !== id) {
+                closePhoto();
+                const photo = decodePhoto(graphics, raster, file);
+                if (!photo) return null;
+                open = { id, photo, masks: createMaskCache(MASK_BYTES), tasks: createTasks() };
+            }
+            return { width: open.photo.width, height: open.photo.height };
+        },
+        closePhoto,
+        warmUp: () => applying(WARM_UP_STROKE, blankMask(open.photo)).advance(),
+        chooseTarget: (point, brush) => chooseTarget(open.photo, point, brush),
+
+        keepMask,
+        readMask: (state) => open.masks.get(state),
+        repeatMask: (state, before, cursor) => keepMask(state, open.masks.get(before), cursor),
+        keepStroke: (state, cursor) => keepMask(state, open.tasks.finish('stroke'), cursor),
+
+        begin: (kind, args) => open.tasks.begin(kind, TASKS[kind](...args)),
+        advance: (kind) => open.tasks.advance(kind),
+        finish: (kind) => open.tasks.finish(kind),
+    };
+}

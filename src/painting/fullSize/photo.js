@@ -1,0 +1,36 @@
+'worklet';
+import { boundsOf, inflate, intersect, splitRect } from '../geometry';
+import { SURFACE_SIDE } from '../gpu/graphics';
+import { imageInfo, PIXELS, SAMPLING } from '../gpu/pixelFormats';
+import { disposing, required } from '../gpu/skiaObjects';
+import { MAX_PREVIEW_REDUCTION } from '../gpu/shaders';
+
+export const BLOCK = SURFACE_SIDE;
+// Wide enough for every filter to read across a block's edge, which leaves no seam.
+const GUTTER = MAX_PREVIEW_REDUCTION / 2 + 2;
+
+// Decodes a photo into blocks, because a whole one can exceed the GPU's texture limit.
+// A block answers for its `core`; its image lies at `rect`, which adds the gutter.
+export function decodePhoto(graphics, raster, file) {
+    return disposing((own) => {
+        const decoded = own(raster.decode(file));
+        if (!decoded) return null;
+        const size = { width: decoded.width(), height: decoded.height() };
+        const blocks = splitRect(boundsOf(size), BLOCK).map((core) => {
+            const rect = intersect(inflate(core, GUTTER), boundsOf(size));
+            const bytes = decoded.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba));
+            const image = graphics.makeImage(required(bytes), rect, PIXELS.rgba);
+            return { core, rect, image, shader: graphics.sample(image, SAMPLING.nearest) };
+        });
+        return { ...size, blocks };
+    });
+}
+
+export function blockAt(photo, { x, y }) {
+    const columns = Math.ceil(photo.width / BLOCK);
+    return photo.blocks[Math.floor(y / BLOCK) * columns + Math.floor(x / BLOCK)];
+}
+
+export function disposePhoto({ blocks }) {
+    blocks.forEach(({ image, shader }) => [image, shader].forEach((each) => each.dispose()));
+}
