@@ -3,10 +3,15 @@ import { launchOptions, TABLET } from './chromium.js';
 import Lonehue from './Lonehue.js';
 
 // A browser whose storage is on disk. `kill` ends all its processes without warning.
-export default async function launchOnProfile(profile, url, { args = [], prepare } = {}) {
+export default async function launchOnProfile(
+    profile,
+    url,
+    { args = [], prepare, ...options } = {},
+) {
     const context = await chromium.launchPersistentContext(profile, {
         ...launchOptions,
         ...TABLET,
+        ...options,
         args: [...launchOptions.args, ...args],
     });
     await prepare?.(context);
