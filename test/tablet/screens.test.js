@@ -90,19 +90,19 @@ test('no GPU work starts in the background, and Save finishes on return', async 
 
 test('Share is anchored on its button, and hands over what Save makes', async () => {
     await pickAndPaint();
-    await app.press('Share');
-    await app.press('Share…');
-    await app.sees('Share sheet closed');
     await app.press('Save');
     await app.press('Save to Photos');
     await app.sees('Saved to Photos');
+    await app.press('Share');
+    await app.press('Share…');
+    await app.sees('Share sheet closed');
     expect(tablet.shared[0].anchor).toEqual({ x: 700, y: 30, width: 60, height: 56 });
-    expect(digest(tablet.shared[0].bytes)).toBe(digest(tablet.library[0]));
+    expect(digest(tablet.shared[0].read())).toBe(digest(tablet.library[0]));
 });
 
 test('a denied Save explains, offers Settings and keeps the draft', async () => {
     await pickAndPaint();
-    tablet.mayAddPhotos = false;
+    tablet.photoAccess = 'none';
     await app.press('Save');
     await app.press('Save to Photos');
     await app.press('Open Settings');
@@ -120,7 +120,7 @@ test('a Save that fails says why and leaves no temporary file', async () => {
 });
 
 test('denied library access offers Settings', async () => {
-    tablet.mayReadPhotos = false;
+    tablet.photoAccess = 'none';
     await app.press('New from Library');
     await app.press('Open Settings');
     expect(app.openSettings).toHaveBeenCalledTimes(1);

@@ -8,6 +8,7 @@ jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./photos').imageManipulator);
 jest.mock('expo-image-picker', () => require('./photos').imagePicker);
 jest.mock('expo-media-library', () => require('./photos').mediaLibrary);
+jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('expo-sharing', () => require('./photos').sharing);
 jest.mock('react-native-view-shot', () => require('./photos').viewShot);
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { PixelRatio, Platform } from 'react-native';
 import sharp from 'sharp';
-import { ImageFormat, mountedViews } from './skia';
+import { mountedViews } from './skiaView';
 import { nativeCall, tablet } from './tablet';
 
 const { copyToCache } = tablet;
@@ -16,16 +16,42 @@ function pickerResult({ bytes, fileName }) {
     };
 }
 
+// Limited access counts as granted. Android 12 and older can also allow adding alone.
+const isGranted = (writeOnly) =>
+    ({ all: true, limited: true, addOnly: writeOnly, none: false })[tablet.photoAccess];
+
+const requestAccess = (writeOnly = false) =>
+    nativeCall(() => ({
+        granted: isGranted(writeOnly),
+        accessPrivileges: isGranted(writeOnly)
+            ? tablet.photoAccess.replace('addOnly', 'all')
+            : 'none',
+    }));
+
+// A system screen, which answers when it is done. Android refuses to open it twice at once.
+function systemScreen(show, refuse) {
+    let isOpen = false;
+    return (...args) =>
+        nativeCall(() => {
+            if (isOpen && Platform.OS === 'android') return refuse();
+            isOpen = true;
+            return show(...args).finally(() => (isOpen = false));
+        });
+}
+
+const CANCELLED = { canceled: true, assets: null };
+
 export const imagePicker = {
     UIImagePickerPreferredAssetRepresentationMode: { Current: 'current' },
-    requestMediaLibraryPermissionsAsync: () =>
-        nativeCall(() => ({ granted: tablet.mayReadPhotos })),
-    launchImageLibraryAsync: () =>
-        nativeCall(() =>
-            tablet.chosenPhoto
-                ? pickerResult(tablet.chosenPhoto)
-                : { canceled: true, assets: null },
-        ),
+    requestMediaLibraryPermissionsAsync: requestAccess,
+    // The chosen photo is a promise while it downloads from the cloud.
+    launchImageLibraryAsync: systemScreen(
+        async () => {
+            const photo = await tablet.chosenPhoto;
+            return photo ? pickerResult(photo) : CANCELLED;
+        },
+        () => CANCELLED,
+    ),
     // Handed out once.
     getPendingResultAsync: () =>
         nativeCall(() => {
@@ -58,33 +84,37 @@ export const imageManipulator = {
 };
 
 export const mediaLibrary = {
-    requestPermissionsAsync: () => nativeCall(() => ({ granted: tablet.mayAddPhotos })),
+    requestPermissionsAsync: requestAccess,
     Asset: {
         create: (uri) =>
             nativeCall(() => {
-                if (!tablet.mayAddPhotos) throw new Error('Unable to grant permissions');
+                if (!isGranted(true)) throw new Error('Unable to grant permissions');
                 tablet.library.push(readUri(uri));
             }),
     },
 };
 
-// Sending and cancelling resolve alike.
+// Sending and cancelling resolve alike, and the receiver may read the file afterwards.
 export const sharing = {
-    shareAsync: (uri, options) =>
-        nativeCall(() => {
-            tablet.shared.push({ ...options, bytes: readUri(uri) });
-        }),
+    shareAsync: systemScreen(
+        async (uri, options) => {
+            fs.accessSync(fileURLToPath(uri));
+            tablet.shared.push({ ...options, read: () => readUri(uri) });
+            await tablet.answerShareSheet();
+        },
+        () => Promise.reject(new Error('Another share request is being processed now.')),
+    ),
 };
 
+// It captures what the view last drew. A size is in points on iOS, and in pixels on Android.
 export const viewShot = {
-    // The size is in points on iOS, and in pixels on Android.
     captureRef: ({ current }, { width, height }) =>
         nativeCall(async () => {
             const view = mountedViews.find(
                 ({ props }) => props.style === current.props.children.props.size,
             );
             const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-            const jpeg = await sharp(view.encode(ImageFormat.PNG))
+            const jpeg = await sharp(view.png())
                 .resize(width * scale, height * scale, { fit: 'fill' })
                 .jpeg({ quality: 95 })
                 .toBuffer();

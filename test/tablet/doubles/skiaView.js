@@ -1,5 +1,6 @@
 import { Component } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { AppState, PixelRatio, Platform, View } from 'react-native';
+import { scheduleOnUI as onMainThread } from 'react-native-worklets';
 
 export const mountedViews = [];
 let lastId = 0;
@@ -8,8 +9,14 @@ globalThis.SkiaViewApi = {
     setJsiProperty(nativeId, name, picture) {
         const view = mountedViews.find((each) => each.nativeId === nativeId);
         if (!view) return;
-        view[name]?.delete();
-        view[name] = picture.ref.clone();
+        const held = picture.ref.clone();
+        // The view draws in a later turn of the main thread, and on iOS not in the background.
+        onMainThread(() => {
+            if (Platform.OS === 'ios' && AppState.currentState === 'background')
+                return held.delete();
+            view[name]?.delete();
+            view[name] = held;
+        });
     },
 };
 
@@ -25,7 +32,7 @@ export class SkiaPictureView extends Component {
     }
 
     // What the view shows, in device pixels.
-    encode(format) {
+    png() {
         const Skia = globalThis.SkiaApi;
         const ratio = PixelRatio.get();
         const { width, height } = this.props.style;
@@ -34,7 +41,7 @@ export class SkiaPictureView extends Component {
         canvas.clear(Skia.Color('black'));
         canvas.scale(ratio, ratio);
         if (this.picture) canvas.ref.drawPicture(this.picture);
-        const bytes = surface.makeImageSnapshot().encodeToBytes(format);
+        const bytes = surface.makeImageSnapshot().encodeToBytes();
         surface.dispose();
         return Buffer.from(bytes);
     }

@@ -27,11 +27,13 @@ function createTablet() {
             Object.assign(tablet, {
                 values: new Map(),
                 freeBytes: 8e9,
-                mayReadPhotos: true,
-                mayAddPhotos: true,
+                keychain: new Map(),
+                // 'all', 'limited', 'addOnly' or 'none'.
+                photoAccess: 'all',
                 chosenPhoto: null,
                 parkedPhoto: null,
                 library: [],
+                answerShareSheet() {},
                 shared: [],
                 reads: [],
                 failsToRead: () => false,

@@ -36,7 +36,8 @@ export default async function launchScreens() {
     const testing = require('@testing-library/react-native');
     const { act, fireEvent, waitFor } = testing;
 
-    AppState.currentState = 'active';
+    // A scene starts the app before it comes to the foreground.
+    AppState.currentState = 'background';
     const stateListeners = collectListeners(AppState);
     const backListeners = collectListeners(BackHandler);
     View.prototype.measureInWindow = function (report) {
@@ -59,12 +60,19 @@ export default async function launchScreens() {
             await sleep(16);
             await new Promise(requestAnimationFrame);
         });
+    const setAppState = (state) =>
+        act(async () => {
+            AppState.currentState = state;
+            stateListeners.forEach((listener) => listener(state));
+        });
     await screen.findByText('Lonehue', { includeHiddenElements: true });
+    await setAppState('active');
     await waitFor(() => expect(screen.queryByText('Loading drafts…')).toBeNull());
 
     return {
         screen,
         wait,
+        waitFor,
         openSettings: Linking.openSettings,
         sees: (text) => screen.findByText(text),
         async press(name) {
@@ -73,11 +81,7 @@ export default async function launchScreens() {
         },
         pressBackButton: () =>
             act(async () => [...backListeners].reverse().some((listener) => listener())),
-        setAppState: (state) =>
-            act(async () => {
-                AppState.currentState = state;
-                stateListeners.forEach((listener) => listener(state));
-            }),
+        setAppState,
         async layOutCanvas(layout = CANVAS) {
             fireEvent(await screen.findByLabelText('Photo canvas'), 'layout', {
                 nativeEvent: { layout },
@@ -94,9 +98,9 @@ export default async function launchScreens() {
         async colorsAt(...points) {
             await settled();
             await wait(50);
-            const { ImageFormat, mountedViews } = require('@shopify/react-native-skia');
+            const { mountedViews } = require('@shopify/react-native-skia');
             const view = mountedViews.find(({ props }) => props.style.width === CANVAS.width);
-            const { at } = await decode(view.encode(ImageFormat.PNG));
+            const { at } = await decode(view.png());
             return points.map(({ x, y }) =>
                 at({ x: x * PixelRatio.get(), y: y * PixelRatio.get() }),
             );
