@@ -57,8 +57,10 @@ JsiSkSurfaceFactory.prototype.Make = (width, height) => premultipliedSurface(wid
 JsiSkSurfaceFactory.prototype.MakeOffscreen = (width, height) => {
     const surface = premultipliedSurface(width, height, 0xab);
     afterEachCall(surface, ['getCanvas', 'makeImageSnapshot'], (onGpu) =>
-        afterEachCall(onGpu, ['readPixels', 'makeNonTextureImage', 'encodeToBytes'], () => {
+        afterEachCall(onGpu, ['readPixels', 'makeNonTextureImage', 'encodeToBytes'], (result) => {
             tablet.skiaCounts.readBacks += 1;
+            // A GPU that has dropped the work says nothing of it.
+            if (tablet.failsToDraw()) result.fill?.(0);
         }),
     );
     return surface;

@@ -37,6 +37,7 @@ function createTablet() {
                 shared: [],
                 reads: [],
                 failsToRead: () => false,
+                failsToDraw: () => false,
                 bytesWritten: 0,
                 skiaCounts: { objects: 0, readBacks: 0, decodes: 0 },
             });

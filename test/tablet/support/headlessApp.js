@@ -1,6 +1,7 @@
 // The app below its screens: drafts, the session and its threads, on the tablet's modules.
 import fs from 'node:fs';
 import { until } from '../../../src/utilities/store';
+import { decode } from '../../support/pictures';
 import { tablet } from '../doubles/tablet';
 import levelsOf from './levelsOf';
 
@@ -18,7 +19,9 @@ function editorFor(draft, { onPhotoThread }) {
     const { session } = draft;
     const { touches } = session.input;
     const faults = [];
+    const { encodeDrawing } = require('./drawings');
     let nextFrame = null;
+    let shown = null;
     // A layout point is an image pixel, and the screen has half the photo's resolution.
     session.attach({
         size: { width: session.photo.width, height: session.photo.height, ratio: 0.5 },
@@ -54,8 +57,12 @@ function editorFor(draft, { onPhotoThread }) {
             for (let i = 0; i < Math.abs(offset); i++) (offset < 0 ? session.undo : session.redo)();
         },
         position: session.history.get,
-        // What the screen would draw now: see PictureView.
-        nextFrame: () => nextFrame(),
+        // Draws a frame, as PictureView does, and gives what the screen then shows.
+        screen() {
+            const frame = nextFrame();
+            if (frame) shown = encodeDrawing(frame.drawing, session.photo);
+            return decode(Buffer.from(shown));
+        },
         async mask() {
             await settled();
             return levelsOf(await onPhotoThread('readMask', session.history.current()));
@@ -68,6 +75,7 @@ function editorFor(draft, { onPhotoThread }) {
 export function startApp() {
     tablet.restart();
     jest.resetModules();
+    const { AppState } = require('react-native');
     require('../../../src/device/ViewCamera').captureDrawing = require('./drawings').captureDrawing;
     const { createDraft } = require('../../../src/drafts/import/createDraft');
     const { openDraft } = require('../../../src/drafts/openDraft');
@@ -78,6 +86,10 @@ export function startApp() {
         remove: require('../../../src/drafts/deleteDraft').deleteDraft,
         importPhoto: (bytes, name = 'photo.jpg') =>
             createDraft('library', { uri: tablet.copyToCache('ImagePicker', bytes), name }),
+        setAppState(state) {
+            AppState.currentState = state;
+            AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+        },
         open: async (id) => editorFor(await openDraft(id), threads),
     };
 }
