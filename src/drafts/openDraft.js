@@ -19,10 +19,11 @@ const count = (name, change) => editing.set({ [name]: editing.get()[name] + chan
 async function openForEditing(id, load) {
     let giveWay = null;
     const wanted = new Promise((resolve) => (giveWay = resolve));
-    const unlock = await lockDraft(id, giveWay);
+    let unlock = async () => {};
     const release = () => unlock().finally(() => count('openPhotos', -1));
     count('openPhotos', 1);
     try {
+        unlock = await lockDraft(id, giveWay);
         const loaded = await load();
         const session = createSession({ ...loaded.photo, id }, loaded.journal);
 

@@ -1,17 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { listDrafts } from '../drafts/listDrafts';
+import { editing } from '../drafts/openDraft';
 
 // `drafts` is null until they are first listed.
 export default function useDrafts() {
     const [listing, setListing] = useState({ drafts: null });
+    const newest = useRef(null);
 
     const refresh = useCallback(() => {
-        listDrafts().then(
-            (drafts) => setListing({ drafts }),
-            () => setListing({ drafts: null, hasFailed: true }),
+        const reading = listDrafts().then(
+            (drafts) => ({ drafts }),
+            () => ({ drafts: null, hasFailed: true }),
         );
+        newest.current = reading;
+        // An earlier reading can finish later, and names thumbnails that are gone.
+        reading.then((result) => newest.current === reading && setListing(result));
     }, []);
 
     useFocusEffect(
@@ -22,7 +27,11 @@ export default function useDrafts() {
                 'change',
                 (state) => state === 'active' && refresh(),
             );
-            return () => subscription.remove();
+            const unsubscribe = editing.subscribe(refresh);
+            return () => {
+                subscription.remove();
+                unsubscribe();
+            };
         }, [refresh]),
     );
 
