@@ -1,15 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import onBackKey from './backKey';
 
 // A plain view, because iOS cannot present a dialog or the share sheet while a Modal is closing.
 export default function ModalLayer({ label, onDismiss, children }) {
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onDismiss?.();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [onDismiss]);
+    useEffect(() => onBackKey(onDismiss), [onDismiss]);
 
     return (
         <View

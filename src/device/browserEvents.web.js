@@ -22,6 +22,19 @@ function onWheelZoom(element, zoomAt) {
     });
 }
 
+// A browser makes no click of a tap while a thumb rests on the canvas.
+function clickDespiteThumb(element) {
+    return listen(document, 'touchend', (event) => {
+        const { target, touches, changedTouches } = event;
+        const hasThumb = [...touches].some((touch) => element.contains(touch.target));
+        if (!hasThumb || element.contains(target)) return;
+        const { clientX, clientY } = changedTouches[0];
+        if (document.elementFromPoint(clientX, clientY) !== target) return;
+        event.preventDefault();
+        target.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1 }));
+    });
+}
+
 // Left to itself, a browser takes a quick stroke for a fling and swallows the next tap, and
 // gives touches near the toolbar to its buttons.
 export function claimCanvasInput(element, zoomAt) {
@@ -29,6 +42,7 @@ export function claimCanvasInput(element, zoomAt) {
         listen(element, 'touchstart', prevent),
         listen(element, 'mousedown', prevent),
         onWheelZoom(element, zoomAt),
+        clickDespiteThumb(element),
     ];
     return () => stops.forEach((stop) => stop());
 }

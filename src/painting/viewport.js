@@ -78,10 +78,13 @@ export function createViewport(photo) {
             const { x, y, scale } = placement();
             return { x: x + point.x * scale, y: y + point.y * scale };
         },
+        // On the part of it that is in sight.
         isOnPhoto(point) {
             if (!screen) return false;
             const { x, y, scale } = placement();
             return (
+                inRange(point.x, screen.width) &&
+                inRange(point.y, screen.height) &&
                 inRange(point.x - x, photo.width * scale) &&
                 inRange(point.y - y, photo.height * scale)
             );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export const palette = {
     violet: '#5326C4',
@@ -32,6 +32,8 @@ export const common = StyleSheet.create({
     centred: { alignItems: 'center', justifyContent: 'center' },
     centredText: { textAlign: 'center' },
     row: { flexDirection: 'row', alignItems: 'center' },
+    // Without a GPU, Chromium blacks out part of a canvas that lies under anything opaque.
+    overCanvas: { opacity: Platform.OS === 'web' ? 0.999 : 1 },
     pressed: { opacity: 0.7 },
     disabled: { opacity: 0.35 },
 });

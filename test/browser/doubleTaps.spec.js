@@ -24,6 +24,14 @@ test.describe('in the Editor', () => {
         await expect(app.button('Redo')).toBeEnabled();
     });
 
+    test('a double tap on Brush opens its panel, and another closes it', async ({ app }) => {
+        const panel = app.dialog('Brush settings');
+        await app.doubleTap(app.button('Brush'), () => panel.waitFor());
+        await expect(panel).toBeVisible();
+        await app.doubleTap(app.button('Brush'), () => expect(panel).toBeHidden());
+        await expect(panel).toBeHidden();
+    });
+
     test('quick taps on Undo and quick dabs all count', async ({ app }) => {
         const undo = await tapper(app, app.button('Undo'));
         const dab = await tapper(app, app.canvas);

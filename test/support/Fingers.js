@@ -38,6 +38,12 @@ export default class Fingers {
     move = (...points) => this.send('touchMove', points);
     lift = () => this.send('touchEnd', []);
 
+    // `type` is 'mousePressed', 'mouseMoved' or 'mouseReleased'.
+    pen(type, point) {
+        const tip = { pointerType: 'pen', button: 'left', clickCount: 1 };
+        return this.devTools.send('Input.dispatchMouseEvent', { type, ...point, ...tip });
+    }
+
     async trace([first, ...rest]) {
         await this.down(first);
         for (const point of rest) await this.move(point);

@@ -22,6 +22,7 @@ export default class Lonehue {
 
     skippedMs = 0;
     button = (name) => this.page.getByRole('button', { name, exact: true });
+    switch = (name) => this.page.getByRole('switch', { name });
     dialog = (name) => this.page.getByRole('dialog', { name });
     tap = (name) => this.button(name).tap();
     unshielded = () => this.page.getByTestId('tap-shield').waitFor({ state: 'detached' });
@@ -116,9 +117,9 @@ export default class Lonehue {
         }).toPass();
     }
 
-    // Breaks a built-in that the Save sheet needs in order to render, and opens the sheet.
+    // Breaks a built-in that the Brush Panel needs in order to render, and opens the panel.
     async provokeCrash() {
-        await this.button('Save').evaluate(async (button) => {
+        await this.button('Brush').evaluate(async (button) => {
             const { round } = Math;
             Math.round = null;
             button.click();

@@ -6,14 +6,14 @@ import { brushProfile } from '../../painting/brush';
 import { boundsOf } from '../../painting/geometry';
 import graphics from '../../painting/gpu/mainGraphics';
 import { disposing } from '../../painting/gpu/skiaObjects';
-import { common, palette } from '../../styles/theme';
+import { palette } from '../../styles/theme';
+import Words from '../Words';
 
-// Holds the largest, softest brush at its real size.
-const FULL_SIDE = 304;
+const HEIGHT = 104;
 
-function drawDot(canvas, brush, side) {
-    const { outer, fade } = brushProfile(brush, side / FULL_SIDE);
-    const centre = { x: side / 2, y: side / 2 };
+function drawDot(canvas, brush, size) {
+    const { outer, fade } = brushProfile(brush, 1);
+    const centre = { x: size.width / 2, y: size.height / 2 };
     const colors = [palette.white, `${palette.white}00`].map((color) => Skia.Color(color));
     disposing((own) => {
         const paint = own(Skia.Paint());
@@ -33,24 +33,41 @@ function drawDot(canvas, brush, side) {
     });
 }
 
-export default function BrushDot({ brush, isSmall }) {
+// The brush at its real size. Of a large one, a band across its middle shows.
+export default function BrushDot({ brush, width }) {
     const view = useRef(null);
-    const side = isSmall ? 112 : FULL_SIDE;
 
     useEffect(() => {
-        const bounds = boundsOf({ width: side, height: side });
+        const bounds = boundsOf({ width, height: HEIGHT });
         view.current.requestDraw(() => ({
-            drawing: graphics.makeDrawing(bounds, (canvas) => drawDot(canvas, brush, side)),
+            drawing: graphics.makeDrawing(bounds, (canvas) => drawDot(canvas, brush, bounds)),
         }));
-    }, [brush, side]);
+    }, [brush, width]);
 
     return (
         <View role="img" aria-label="Brush preview" style={styles.well}>
-            <PictureView ref={view} size={{ width: side, height: side }} />
+            <PictureView ref={view} size={{ width, height: HEIGHT }} />
+            <Words
+                kind="caption"
+                color={palette.silver}
+                maxFontSizeMultiplier={1.3}
+                style={styles.note}
+            >
+                Actual size
+            </Words>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    well: { ...common.centred, borderRadius: 10, backgroundColor: palette.charcoal },
+    well: { backgroundColor: palette.charcoal },
+    note: {
+        position: 'absolute',
+        right: 6,
+        bottom: 6,
+        paddingHorizontal: 6,
+        borderRadius: 6,
+        fontSize: 12,
+        backgroundColor: palette.charcoal,
+    },
 });

@@ -1,69 +1,71 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import { StyleSheet, View } from 'react-native';
 import useStore from '../../hooks/useStore';
 import { BRUSH_RANGES } from '../../painting/brush';
 import { common, palette } from '../../styles/theme';
-import Overlay from '../Overlay';
+import Words from '../Words';
 import BrushDot from './BrushDot';
 import BrushSlider from './BrushSlider';
+import Popover, { POPOVER_WIDTH } from './Popover';
+import ToolSwitch from './ToolSwitch';
 
 const SLIDERS = [
     { setting: 'sizePx', label: 'Size', unit: ' px' },
-    { setting: 'softness', label: 'Softness' },
-    { setting: 'hardness', label: 'Hardness' },
+    { setting: 'softness', label: 'Softness', hint: 'Spreads the edge' },
+    { setting: 'hardness', label: 'Hardness', hint: 'Widens the solid core' },
     { setting: 'opacity', label: 'Opacity', unit: '%' },
 ];
 
-const TOLERANCE = {
-    setting: 'tolerance',
-    label: 'Tolerance',
-    hint: 'Higher reveals more shades of the color you touch. Lower keeps to the closest ones.',
-};
+function Tolerance({ brush, onChange }) {
+    return (
+        <View style={[styles.section, styles.tolerance]}>
+            <View style={styles.beside}>
+                <View style={common.fill}>
+                    <BrushSlider
+                        label="Tolerance"
+                        {...BRUSH_RANGES.tolerance}
+                        value={brush.tolerance}
+                        onChange={(tolerance) => onChange({ tolerance, autoTolerance: false })}
+                    />
+                </View>
+                <ToolSwitch
+                    label="Auto"
+                    isOn={brush.autoTolerance}
+                    onChange={(autoTolerance) => onChange({ autoTolerance })}
+                />
+            </View>
+            <Words kind="caption" color={palette.silver}>
+                {brush.autoTolerance
+                    ? 'Each touch chooses its own tolerance.'
+                    : 'Higher reveals more nearby colors.'}
+            </Words>
+        </View>
+    );
+}
 
-export default function BrushPanel({ session, top, onClose }) {
+export default function BrushPanel({ session, buttonRef, onClose }) {
     const { mode, brush } = useStore(session.tools);
-    const isNarrow = useIsNarrow();
-    const sliders = mode === 'smart' ? [...SLIDERS, TOLERANCE] : SLIDERS;
 
     return (
-        <Overlay
-            label="Brush settings"
-            style={[styles.layer, { paddingTop: top + 8 }]}
-            onDismiss={onClose}
-        >
-            <ScrollView
-                style={styles.panel}
-                contentContainerStyle={[styles.content, !isNarrow && styles.sideBySide]}
-                alwaysBounceVertical={false}
-            >
-                <BrushDot brush={brush} isSmall={isNarrow} />
-                <View style={!isNarrow && common.fill}>
-                    {sliders.map(({ setting, ...text }) => (
-                        <BrushSlider
-                            key={setting}
-                            {...text}
-                            {...BRUSH_RANGES[setting]}
-                            value={brush[setting]}
-                            onChange={(value) => session.setBrush({ [setting]: value })}
-                        />
-                    ))}
-                </View>
-            </ScrollView>
-        </Overlay>
+        <Popover label="Brush settings" buttonRef={buttonRef} onClose={onClose}>
+            <BrushDot brush={brush} width={POPOVER_WIDTH} />
+            <View style={styles.section}>
+                {SLIDERS.map(({ setting, ...text }) => (
+                    <BrushSlider
+                        key={setting}
+                        {...text}
+                        {...BRUSH_RANGES[setting]}
+                        value={brush[setting]}
+                        onChange={(value) => session.setBrush({ [setting]: value })}
+                    />
+                ))}
+            </View>
+            {mode === 'smart' && <Tolerance brush={brush} onChange={session.setBrush} />}
+        </Popover>
     );
 }
 
 const styles = StyleSheet.create({
-    layer: { alignItems: 'center', padding: 16 },
-    panel: {
-        flexGrow: 0,
-        width: '100%',
-        maxWidth: 680,
-        borderRadius: 20,
-        borderWidth: 1,
-        borderColor: palette.charcoalPressed,
-        backgroundColor: palette.charcoalRaised,
-    },
-    content: { padding: 20, gap: 20 },
-    sideBySide: { flexDirection: 'row' },
+    section: { paddingHorizontal: 16, paddingTop: 12 },
+    tolerance: { paddingBottom: 12, borderTopWidth: 1, borderColor: palette.charcoalPressed },
+    beside: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, marginEnd: -8 },
 });

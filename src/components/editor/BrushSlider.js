@@ -29,10 +29,14 @@ export default function BrushSlider({ label, unit = '', hint, min, max, value, o
                 <Words kind="label" color={palette.white}>
                     {label}
                 </Words>
-                <Words color={palette.silver}>{`${value}${unit}`}</Words>
+                <Words kind="caption" color={palette.silver} style={common.fill}>
+                    {hint}
+                </Words>
+                <Words color={palette.white}>{`${value}${unit}`}</Words>
             </View>
             <Slider
                 accessibilityLabel={label}
+                accessibilityHint={hint}
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}
@@ -43,22 +47,19 @@ export default function BrushSlider({ label, unit = '', hint, min, max, value, o
                 step={1}
                 tapToSeek
                 value={value}
-                onValueChange={(next) => onChange(Math.round(next))}
+                // In a browser, a finger at the window's very left edge gives NaN.
+                onValueChange={(next) => onChange(Math.round(next) || min)}
                 minimumTrackTintColor={palette.white}
                 maximumTrackTintColor={palette.hairline}
                 thumbTintColor={palette.white}
                 style={styles.slider}
             />
-            {hint && (
-                <Words kind="caption" color={palette.silver}>
-                    {hint}
-                </Words>
-            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    heading: { ...common.row, justifyContent: 'space-between' },
-    slider: { height: TOUCH_TARGET },
+    heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+    // Its touch area reaches up under the heading, which keeps the panel short.
+    slider: { height: TOUCH_TARGET, marginTop: -10 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useStore from '../../hooks/useStore';
-import { palette } from '../../styles/theme';
+import { common, palette } from '../../styles/theme';
 import ProgressBar from '../ProgressBar';
 import Words from '../Words';
 
@@ -36,6 +36,7 @@ export default function CatchUpNotice({ progress }) {
 
 const styles = StyleSheet.create({
     notice: {
+        ...common.overCanvas,
         position: 'absolute',
         alignSelf: 'center',
         bottom: 24,

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { claimCanvasInput } from '../../device/browserEvents';
 import PictureView from '../../device/PictureView';
+import TouchSurface from '../../device/TouchSurface';
 import useStore from '../../hooks/useStore';
 import { common, palette } from '../../styles/theme';
 import BrushPointer from './BrushPointer';
@@ -11,20 +11,9 @@ import CatchUpNotice from './CatchUpNotice';
 import OpeningMessage from './OpeningMessage';
 import TouchMark from './TouchMark';
 
-// A pan with no limit on fingers, used only for its touches: it reports each where it lands,
-// and alike on every platform.
-function touchGesture(touches) {
-    return Gesture.Pan()
-        .withTestId('canvas-touches')
-        .runOnJS(true)
-        .onTouchesDown((event) => touches.down(event.changedTouches, performance.now()))
-        .onTouchesMove((event) => touches.move(event.changedTouches, performance.now()))
-        .onTouchesUp((event) => touches.up(event.changedTouches, performance.now()))
-        .onFinalize(touches.interrupt);
-}
-
 // `markedPath` is a list of image points: where the tutorial says to touch, then to drag.
-export default function PhotoCanvas({ session, markedPath = [] }) {
+// The picture keeps within the safe area's `insets`, but a finger that lands in them counts.
+export default function PhotoCanvas({ session, insets, markedPath = [] }) {
     const { input } = session;
     const { isBusy, hasPicture } = useStore(session.picture);
     const { scale: ratio } = useWindowDimensions();
@@ -33,7 +22,14 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
     const view = useRef(null);
     const pointer = useSharedValue(null);
     const placement = useSharedValue(null);
-    const gesture = useMemo(() => touchGesture(input.touches), [input]);
+    const { left, right, bottom } = insets;
+    const readTouches = useCallback(
+        (phase, touches) => {
+            const onCanvas = touches.map((touch) => ({ ...touch, x: touch.x - left }));
+            input.touches[phase](onCanvas, performance.now());
+        },
+        [input, left],
+    );
 
     useEffect(() => claimCanvasInput(area.current, input.zoomAt), [input]);
     useEffect(() => {
@@ -56,38 +52,38 @@ export default function PhotoCanvas({ session, markedPath = [] }) {
     }
 
     return (
-        <View ref={area} onLayout={measure} style={styles.area}>
-            <GestureDetector gesture={gesture}>
+        <TouchSurface onTouches={readTouches} style={common.fill}>
+            <View ref={area} onLayout={measure} style={[styles.area, { left, right, bottom }]}>
                 <View
                     accessible
                     role="img"
                     aria-label="Photo canvas"
                     aria-busy={isBusy}
-                    collapsable={false}
+
                     style={styles.canvas}
                 >
                     {size && <PictureView ref={view} size={size} />}
                 </View>
-            </GestureDetector>
-            {hasPicture ? (
-                markedPath.map((point, index) => (
-                    <TouchMark
-                        key={index}
-                        point={point}
-                        diameter={index === 0 ? 56 : 10}
-                        placement={placement}
-                    />
-                ))
-            ) : (
-                <OpeningMessage />
-            )}
-            <CatchUpNotice progress={session.progress} />
-            <BrushPointer pointer={pointer} />
-        </View>
+                {hasPicture ? (
+                    markedPath.map((point, index) => (
+                        <TouchMark
+                            key={index}
+                            point={point}
+                            diameter={index === 0 ? 48 : 10}
+                            placement={placement}
+                        />
+                    ))
+                ) : (
+                    <OpeningMessage />
+                )}
+                <CatchUpNotice progress={session.progress} />
+                <BrushPointer pointer={pointer} />
+            </View>
+        </TouchSurface>
     );
 }
 
 const styles = StyleSheet.create({
-    area: { flex: 1, overflow: 'hidden' },
+    area: { ...common.cover, overflow: 'hidden' },
     canvas: { ...common.cover, backgroundColor: palette.charcoal },
 });

@@ -1,28 +1,59 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { common, palette } from '../../styles/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
+import { common, palette, TOUCH_TARGET } from '../../styles/theme';
 import Icon from '../Icon';
 import Words from '../Words';
 
-// With `isChosen`, it is one of a set of modes. The tutorial points at one with `isMarked`.
-export default function ToolButton({ label, icon, isChosen, isMarked, disabled, ...pressProps }) {
-    const color = isChosen ? palette.charcoal : palette.white;
+// A label under an `icon`, or under `children`. The tutorial points at one with `isMarked`.
+export default function ToolButton({
+    label,
+    icon,
+    isLit,
+    isOpen,
+    isMarked,
+    role = 'button',
+    disabled,
+    onPress,
+    style,
+    children,
+    ...pressProps
+}) {
+    const isNarrow = useIsNarrow();
+    const color = isLit ? palette.charcoal : palette.white;
+
+    // A browser presses only buttons with the space bar.
+    function pressOnSpace({ key, repeat }) {
+        if (role !== 'button' && key === ' ' && !repeat) onPress();
+    }
+
     return (
         <Pressable
-            role={isChosen === undefined ? 'button' : 'radio'}
+            role={role}
             aria-label={label}
-            aria-checked={isChosen}
+            aria-expanded={isOpen}
             disabled={disabled}
+            onPress={onPress}
+            onKeyDown={pressOnSpace}
             style={({ pressed }) => [
                 styles.button,
-                pressed && styles.pressed,
-                isChosen && styles.chosen,
+                isNarrow && styles.narrow,
+                style,
+                (pressed || isOpen) && styles.pressed,
+                isLit && styles.lit,
                 isMarked && styles.marked,
                 disabled && common.disabled,
             ]}
             {...pressProps}
         >
-            <Icon name={icon} color={color} />
-            <Words kind="caption" color={color} maxFontSizeMultiplier={1.3}>
+            {children ?? <Icon name={icon} color={color} />}
+            <Words
+                kind="caption"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                style={isNarrow ? styles.narrowLabel : styles.label}
+            >
                 {label}
             </Words>
         </Pressable>
@@ -32,15 +63,17 @@ export default function ToolButton({ label, icon, isChosen, isMarked, disabled, 
 const styles = StyleSheet.create({
     button: {
         ...common.centred,
-        minWidth: 60,
-        minHeight: 56,
-        paddingHorizontal: 8,
+        flexShrink: 1,
+        minWidth: 56,
+        minHeight: 52,
+        paddingHorizontal: 7,
         borderRadius: 10,
-        borderWidth: 3,
-        borderColor: 'transparent',
         userSelect: 'none',
     },
+    narrow: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: 4 },
+    label: { fontSize: 13 },
+    narrowLabel: { fontSize: 12, lineHeight: 16 },
     pressed: { backgroundColor: palette.charcoalPressed },
-    chosen: { backgroundColor: palette.white },
-    marked: { borderColor: palette.pollen },
+    lit: { backgroundColor: palette.white },
+    marked: { boxShadow: `inset 0 0 0 2px ${palette.charcoalRaised}, 0 0 0 3px ${palette.pollen}` },
 });

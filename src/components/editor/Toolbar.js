@@ -1,10 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import clamp from 'lodash/clamp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { changeSettings } from '../../device/settings';
 import useStore from '../../hooks/useStore';
+import useWindowControlsRoom from '../../hooks/useWindowControlsRoom';
 import { common, palette } from '../../styles/theme';
+import BackBar from './BackBar';
 import HistoryButton from './HistoryButton';
+import OriginalButton from './OriginalButton';
 import ToolButton from './ToolButton';
+import ToolSwitch from './ToolSwitch';
+
+const ONE_ROW_WIDTH = 740;
 
 const MODES = [
     { mode: 'smart', label: 'Smart', icon: 'auto-fix' },
@@ -12,75 +18,116 @@ const MODES = [
     { mode: 'erase', label: 'Erase', icon: 'eraser' },
 ];
 
-export default function Toolbar({
-    session,
-    markedTool,
-    shareRef,
-    onBack,
-    onBrush,
-    onExport,
-    onLayout,
-}) {
-    const { mode: chosenMode } = useStore(session.tools);
-    const { cursor, strokeCount } = useStore(session.history);
-    const { isBusy } = useStore(session.picture);
-    const isNarrow = useIsNarrow();
-    const named = (label, icon) => ({ label, icon, isMarked: label === markedTool });
+function PaintingTools({ session, markedTool, brushButton, style }) {
+    const { mode: chosenMode, brush } = useStore(session.tools);
 
-    const painting = (
-        <View style={[common.row, styles.middle]}>
+    function setAllShades(allShades) {
+        session.setBrush({ allShades });
+        changeSettings({ allShades });
+    }
+
+    return (
+        <View style={[styles.tools, style]}>
+            <ToolButton label="Brush" icon="tune" {...brushButton} />
             <View role="radiogroup" aria-label="Mode" style={styles.modes}>
                 {MODES.map(({ mode, label, icon }) => (
                     <ToolButton
                         key={mode}
-                        {...named(label, icon)}
-                        isChosen={mode === chosenMode}
+                        role="radio"
+                        label={label}
+                        icon={icon}
+                        aria-checked={mode === chosenMode}
+                        isLit={mode === chosenMode}
+                        isMarked={label === markedTool}
+                        style={styles.mode}
                         onPress={() => session.setMode(mode)}
                     />
                 ))}
             </View>
-            <ToolButton {...named('Brush', 'tune')} onPress={onBrush} />
+            <View style={styles.smartOnly}>
+                {chosenMode === 'smart' && (
+                    <ToolSwitch
+                        label="All shades"
+                        isOn={brush.allShades}
+                        isMarked={markedTool === 'All shades'}
+                        onChange={setAllShades}
+                    />
+                )}
+            </View>
         </View>
     );
-    const history = { cursor, isBusy };
+}
+
+function HistoryTools({ session, markedTool }) {
+    const { cursor, strokeCount } = useStore(session.history);
+    const { isBusy } = useStore(session.picture);
+    return (
+        <>
+            <HistoryButton
+                label="Undo"
+                icon="undo"
+                isMarked={markedTool === 'Undo'}
+                cursor={cursor}
+                isBusy={isBusy}
+                disabled={cursor === 0}
+                onStep={session.undo}
+            />
+            <HistoryButton
+                label="Redo"
+                icon="redo"
+                cursor={cursor}
+                isBusy={isBusy}
+                disabled={cursor === strokeCount}
+                onStep={session.redo}
+            />
+        </>
+    );
+}
+
+// Brush is near the edge, so that its popover leaves the middle of the photo clear.
+export default function Toolbar({ session, markedTool, brushButton, shareRef, onBack, onExport }) {
+    const { width, fontScale } = useWindowDimensions();
+    const room = width - useWindowControlsRoom().marginStart;
+    const isOneRow = room >= ONE_ROW_WIDTH * clamp(fontScale, 1, 1.1);
+    const tools = { session, markedTool, brushButton };
+    const divider = isOneRow && <View style={styles.divider} />;
 
     return (
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar} onLayout={onLayout}>
-            <View style={common.row}>
-                <View style={[common.row, styles.side]}>
-                    <ToolButton {...named('Back', 'arrow-left')} onPress={onBack} />
-                </View>
-                {!isNarrow && painting}
-                <View style={[common.row, styles.end, !isNarrow && styles.side]}>
-                    <HistoryButton
-                        {...named('Undo', 'undo')}
-                        {...history}
-                        disabled={cursor === 0}
-                        onStep={session.undo}
-                    />
-                    <HistoryButton
-                        {...named('Redo', 'redo')}
-                        {...history}
-                        disabled={cursor === strokeCount}
-                        onStep={session.redo}
-                    />
-                    <ToolButton {...named('Save', 'tray-arrow-down')} onPress={onExport} />
-                    <ToolButton
-                        {...named('Share', 'share-variant')}
-                        ref={shareRef}
-                        onPress={onExport}
-                    />
-                </View>
-            </View>
-            {isNarrow && painting}
-        </SafeAreaView>
+        <BackBar
+            onBack={onBack}
+            secondRow={!isOneRow && <PaintingTools {...tools} style={styles.secondRow} />}
+        >
+            {divider}
+            {isOneRow && <PaintingTools {...tools} style={styles.firstRow} />}
+            <View style={common.fill} />
+            <OriginalButton label="Original" icon="eye" session={session} />
+            <HistoryTools session={session} markedTool={markedTool} />
+            {divider}
+            <ToolButton label="Save" icon="tray-arrow-down" onPress={onExport} />
+            <ToolButton label="Share" icon="share-variant" ref={shareRef} onPress={onExport} />
+        </BackBar>
     );
 }
 
 const styles = StyleSheet.create({
-    bar: { padding: 6, gap: 4, backgroundColor: palette.charcoalRaised },
-    side: { flexGrow: 1, flexBasis: 0 },
-    middle: { justifyContent: 'center', gap: 8 },
-    end: { justifyContent: 'flex-end', minWidth: 248 },
-    modes: { ...common.row, padding: 3, borderRadius: 13, backgroundColor: palette.charcoal },
+    divider: {
+        width: 1,
+        height: 32,
+        marginHorizontal: 6,
+        backgroundColor: palette.charcoalPressed,
+    },
+    tools: { ...common.row, flexShrink: 1, maxWidth: 420, gap: 3 },
+    firstRow: { flexGrow: 10 },
+    secondRow: { alignSelf: 'center', width: '100%' },
+    modes: {
+        ...common.row,
+        flexGrow: 1,
+        flexShrink: 1,
+        padding: 3,
+        borderRadius: 13,
+        backgroundColor: palette.charcoal,
+    },
+    mode: { flexGrow: 1 },
+    // Keeps its room when it is empty, so that a change of mode moves nothing.
+    smartOnly: { width: 76 },
 });

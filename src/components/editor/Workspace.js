@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../styles/theme';
+import { shieldLastTouch } from '../../utilities/lastTouch';
 import BrushPanel from './BrushPanel';
 import ExportSheet from './ExportSheet';
 import PhotoCanvas from './PhotoCanvas';
@@ -9,39 +10,51 @@ import Toolbar from './Toolbar';
 
 // The toolbar, the canvas and their panels, for a draft and for the tutorial alike.
 export default function Workspace({ session, title, marks, banner, footer, onBack }) {
-    const [panel, setPanel] = useState(null);
-    const [toolbarHeight, setToolbarHeight] = useState(0);
+    const [isBrushOpen, setIsBrushOpen] = useState(false);
+    const [isExporting, setIsExporting] = useState(false);
+    const brushRef = useRef(null);
     const shareRef = useRef(null);
-    const closePanel = () => setPanel(null);
+    const insets = useSafeAreaInsets();
+    const closeBrush = () => setIsBrushOpen(false);
+
+    function toggleBrush() {
+        shieldLastTouch();
+        setIsBrushOpen(!isBrushOpen);
+    }
+
+    function openExport() {
+        closeBrush();
+        setIsExporting(true);
+    }
 
     return (
         <View style={common.darkPage}>
             <Toolbar
                 session={session}
                 markedTool={marks?.tool}
+                brushButton={{ ref: brushRef, isOpen: isBrushOpen, onPress: toggleBrush }}
                 shareRef={shareRef}
                 onBack={onBack}
-                onBrush={() => setPanel('brush')}
-                onExport={() => setPanel('export')}
-                onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
+                onExport={openExport}
             />
-            <SafeAreaView
-                edges={['bottom', 'left', 'right']}
-                style={[common.fill, panel && styles.untouchable]}
-            >
-                <PhotoCanvas session={session} markedPath={marks?.path} />
+            <View style={common.fill}>
+                <PhotoCanvas
+                    session={session}
+                    insets={footer ? { ...insets, bottom: 0 } : insets}
+                    markedPath={marks?.path}
+                />
                 <View style={styles.banner}>{banner}</View>
                 {footer}
-            </SafeAreaView>
-            {panel === 'brush' && (
-                <BrushPanel session={session} top={toolbarHeight} onClose={closePanel} />
-            )}
-            {panel === 'export' && (
+                {isBrushOpen && (
+                    <BrushPanel session={session} buttonRef={brushRef} onClose={closeBrush} />
+                )}
+            </View>
+            {isExporting && (
                 <ExportSheet
                     session={session}
                     title={title}
                     shareRef={shareRef}
-                    onClose={closePanel}
+                    onClose={() => setIsExporting(false)}
                 />
             )}
         </View>
@@ -49,8 +62,6 @@ export default function Workspace({ session, title, marks, banner, footer, onBac
 }
 
 const styles = StyleSheet.create({
-    // On Android a gesture passes through an overlay that has no background.
-    untouchable: { pointerEvents: 'none' },
     // Over the canvas, since resizing it would cut the stroke short. Touches pass through.
     banner: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 //   active   paints if it is the only one, and pinches otherwise
 //   resting  lies beside the photo, and counts only once it moves
 //   hand     shared the glass with a pen, and never counts
-export function createTouchReader({ stroke, pinch, isOnPhoto = () => true }) {
+export function createTouchReader({ stroke, pinch, isOnPhoto }) {
     const contacts = new Map();
     let painter = null;
     let pinchStart = null;

@@ -3,7 +3,7 @@ import { decode } from '../../support/pictures';
 import { tablet } from '../doubles/tablet';
 
 const CANVAS = { width: 160, height: 100 };
-const TOUCH_EVENTS = { down: 1, move: 2, up: 3 };
+const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
 
 // The testing library is loaded anew inside tests, where it cannot add hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -50,11 +50,12 @@ export default async function launchScreens() {
     const settled = () =>
         waitFor(() => expect(screen.getByLabelText('Photo canvas').props['aria-busy']).toBe(false));
     // Resolves once the frame that follows has been drawn.
-    const finger = (action, point) =>
+    const finger = (action, point, pointerType = 0) =>
         act(async () => {
             DeviceEventEmitter.emit('onGestureHandlerEvent', {
                 handlerTag: getByGestureTestId('canvas-touches').handlerTag,
                 eventType: TOUCH_EVENTS[action],
+                pointerType,
                 changedTouches: [{ id: 0, ...point }],
             });
             await sleep(16);
