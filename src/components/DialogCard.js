@@ -4,15 +4,10 @@ import { common, palette } from '../styles/theme';
 import Overlay from './Overlay';
 import Words from './Words';
 
-export default function DialogCard({ title, onDismiss, children }) {
+export default function DialogCard({ title, children, ...dismissal }) {
     useAnnouncement(title);
     return (
-        <Overlay
-            label={title}
-            backdrop={palette.backdrop}
-            style={styles.layer}
-            onDismiss={onDismiss}
-        >
+        <Overlay label={title} style={styles.layer} {...dismissal}>
             <View style={styles.bands}>
                 <ScrollView
                     style={styles.stripes}
@@ -32,6 +27,7 @@ export default function DialogCard({ title, onDismiss, children }) {
 const styles = StyleSheet.create({
     layer: { ...common.centred, padding: 24 },
     bands: {
+        ...common.overCanvas,
         width: '100%',
         maxWidth: 460,
         maxHeight: '90%',

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import ModalLayer from '../device/ModalLayer';
 import useTapShield from '../hooks/useTapShield';
-import { common } from '../styles/theme';
+import { common, palette } from '../styles/theme';
 
-// Covers the screen. A touch beside its content dismisses it.
-export default function Overlay({ label, backdrop, style, onDismiss, children }) {
+// Dims the screen and takes every touch. `onDismiss` is for Android's Back and for Escape.
+export default function Overlay({ label, style, onDismiss, onTouchOutside, children }) {
     useTapShield(label);
     return (
         <ModalLayer label={label} onDismiss={onDismiss}>
@@ -14,9 +14,9 @@ export default function Overlay({ label, backdrop, style, onDismiss, children })
                     onResponderRelease={(event) => {
                         // Or a browser would go on to click whatever lies underneath.
                         event.preventDefault();
-                        onDismiss?.();
+                        onTouchOutside?.();
                     }}
-                    style={[common.cover, { backgroundColor: backdrop }]}
+                    style={[common.cover, { backgroundColor: palette.backdrop }]}
                 />
                 {children}
             </View>

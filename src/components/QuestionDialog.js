@@ -4,17 +4,17 @@ import DialogCard from './DialogCard';
 import FilledButton from './FilledButton';
 import Words from './Words';
 
-// `onAnswer` gets true for `confirm`, which is optional, and false for any other way out.
+// `onAnswer` gets true for `confirm`, which is optional, false for the other button, and null for
+// Android's Back or Escape. A touch beside the dialog is no answer.
 export default function QuestionDialog({ title, message, dismissLabel = 'OK', confirm, onAnswer }) {
-    const dismiss = () => onAnswer(false);
     return (
-        <DialogCard title={title} onDismiss={dismiss}>
+        <DialogCard title={title} onDismiss={() => onAnswer(null)}>
             <Words color={palette.inkSoft}>{message}</Words>
             <View style={styles.buttons}>
                 <FilledButton
                     label={dismissLabel}
                     tone={confirm ? 'quiet' : 'main'}
-                    onPress={dismiss}
+                    onPress={() => onAnswer(false)}
                 />
                 {confirm && <FilledButton {...confirm} onPress={() => onAnswer(true)} />}
             </View>

@@ -1,30 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAnnouncement from '../hooks/useAnnouncement';
-import { CLEAR_OF_ACTION_BAR, palette } from '../styles/theme';
+import useIsNarrow from '../hooks/useIsNarrow';
+import { common, palette } from '../styles/theme';
 import Words from './Words';
 
+// Just under the toolbar, near the buttons that it answers and clear of the tutorial's card.
 export default function Toast({ message }) {
     useAnnouncement(message);
+    const top = useSafeAreaInsets().top + (useIsNarrow() ? 134 : 94);
     return (
-        <View
-            role="alert"
-            style={[styles.toast, { bottom: useSafeAreaInsets().bottom + CLEAR_OF_ACTION_BAR }]}
-        >
-            <Words kind="label">{message}</Words>
+        <View style={[styles.layer, { top }]}>
+            <View role="alert" style={styles.toast}>
+                <Words kind="label" style={common.centredText}>
+                    {message}
+                </Words>
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    toast: {
+    layer: {
         position: 'absolute',
-        alignSelf: 'center',
+        left: 12,
+        right: 12,
+        alignItems: 'center',
+        pointerEvents: 'none',
+    },
+    toast: {
+        ...common.overCanvas,
         paddingVertical: 14,
         paddingHorizontal: 24,
         borderRadius: 10,
         backgroundColor: palette.white,
         boxShadow: `0 4px 16px ${palette.backdrop}`,
-        pointerEvents: 'none',
     },
 });

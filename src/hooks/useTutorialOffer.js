@@ -10,14 +10,15 @@ const OFFER = {
     confirm: { label: 'Show me' },
 };
 
-// The Editor always opens in Smart Mode, so its first opening is the moment to offer.
+// The Editor always opens in Smart Mode, so the offer is made as it opens, until it is answered.
 export default function useTutorialOffer(session, onAccept) {
     const { ask } = useNotices();
 
     const offer = useEffectEvent(async ({ tutorialDone, tutorialOffered }) => {
         if (tutorialDone || tutorialOffered || session.input.isPainting()) return;
-        changeSettings({ tutorialOffered: true });
-        if (await ask(OFFER)) onAccept();
+        const answer = await ask(OFFER);
+        if (answer !== null) changeSettings({ tutorialOffered: true });
+        if (answer) onAccept();
     });
 
     useEffect(() => {

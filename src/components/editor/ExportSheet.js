@@ -1,33 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import useExport from '../../hooks/useExport';
 import { describeOutput } from '../../painting/outputSize';
 import { palette } from '../../styles/theme';
 import DialogCard from '../DialogCard';
 import FilledButton from '../FilledButton';
+import ProgressBar, { PROGRESS_BAR_HEIGHT } from '../ProgressBar';
 import Words from '../Words';
 
 export default function ExportSheet({ session, title, shareRef, onClose }) {
     const { progress, save, share } = useExport({ session, title, shareRef, onClose });
     const isWorking = progress !== null;
-    const percent = Math.round(progress * 100);
+    const dismiss = isWorking ? undefined : onClose;
 
     return (
-        <DialogCard title="Save or share" onDismiss={isWorking ? undefined : onClose}>
+        <DialogCard title="Save or share" onDismiss={dismiss} onTouchOutside={dismiss}>
             <Words color={palette.inkSoft}>{describeOutput(session.photo)}</Words>
             {isWorking ? (
-                <View
-                    accessible
-                    role="progressbar"
-                    aria-label="Preparing your picture"
-                    aria-valuemin={0}
-                    aria-valuemax={100}
-                    aria-valuenow={percent}
-                    style={[styles.bar, styles.track]}
-                >
-                    <View style={[styles.bar, styles.done, { width: `${percent}%` }]} />
-                </View>
+                <ProgressBar label="Preparing your picture" progress={progress} />
             ) : (
-                <View style={styles.bar} />
+                <View style={{ height: PROGRESS_BAR_HEIGHT }} />
             )}
             <FilledButton
                 label="Save to Photos"
@@ -45,9 +36,3 @@ export default function ExportSheet({ session, title, shareRef, onClose }) {
         </DialogCard>
     );
 }
-
-const styles = StyleSheet.create({
-    bar: { height: 8, borderRadius: 4 },
-    track: { backgroundColor: palette.rule },
-    done: { backgroundColor: palette.violet },
-});
