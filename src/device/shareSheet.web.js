@@ -2,11 +2,17 @@ import photoLibrary from './photoLibrary';
 
 export default async function sharePicture(name, jpeg) {
     const data = { files: [new File([jpeg], name, { type: 'image/jpeg' })] };
-    const download = () => photoLibrary.add(name, jpeg);
-    if (!navigator.canShare?.(data)) return download();
-    // A browser also refuses when the rendering outlasted the tap that asked for it.
-    return navigator.share(data).then(
-        () => 'sheetClosed',
-        (error) => (error.name === 'AbortError' ? 'sheetClosed' : download()),
-    );
+    if (!navigator.canShare?.(data)) {
+        await photoLibrary.add(name, jpeg);
+        return 'downloadedInstead';
+    }
+    // A browser shares only just after a tap, and a large picture takes longer than that to make.
+    if (navigator.userActivation?.isActive === false) return 'needsTap';
+    try {
+        await navigator.share(data);
+        return 'shared';
+    } catch (error) {
+        if (error.name === 'AbortError') return 'cancelled';
+        throw error;
+    }
 }

@@ -1,6 +1,7 @@
 import throttle from 'lodash/throttle';
 import { useState } from 'react';
 import photoLibrary from '../device/photoLibrary';
+import rectInWindow from '../device/rectInWindow';
 import sharePicture from '../device/shareSheet';
 import pictureName from '../utilities/pictureName';
 import Problem from '../utilities/Problem';
@@ -12,7 +13,17 @@ const PROGRESS_MS = 250;
 const OUTCOMES = {
     saved: 'Saved to Photos',
     downloaded: 'Saved to your downloads',
+    downloadedInstead: 'This browser can’t share pictures, so it is in your downloads',
+    shared: 'Picture shared',
+    cancelled: 'Sharing cancelled',
     sheetClosed: 'Share sheet closed',
+};
+
+const READY = {
+    title: 'Your picture is ready',
+    message: 'Choose where to send it.',
+    dismissLabel: 'Cancel',
+    confirm: { label: 'Share…' },
 };
 
 const accessDenied = () =>
@@ -22,15 +33,10 @@ const accessDenied = () =>
         { offersSettings: true },
     );
 
-const rectOf = (view) =>
-    new Promise((resolve) =>
-        view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })),
-    );
-
 // `progress` is null unless a picture is being made.
 export default function useExport({ session, title, shareRef, onClose }) {
     const [progress, setProgress] = useState(null);
-    const { toast, explain } = useNotices();
+    const { ask, toast, explain } = useNotices();
     const runAlone = useOneAtATime();
 
     // Each new frame of the bar takes the GPU away from the picture.
@@ -43,7 +49,11 @@ export default function useExport({ session, title, shareRef, onClose }) {
 
     async function shareAs(name) {
         const jpeg = await render();
-        return sharePicture(name, jpeg, await rectOf(shareRef.current));
+        const send = async () => sharePicture(name, jpeg, await rectInWindow(shareRef.current));
+        const outcome = await send();
+        if (outcome !== 'needsTap') return outcome;
+        onClose();
+        return (await ask(READY)) ? send() : 'cancelled';
     }
 
     async function deliver(send, failure) {
