@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
         borderRadius: 999,
         borderWidth: 5,
         borderColor: palette.pollen,
-        boxShadow: `0 0 0 2px ${palette.ink}`,
+        boxShadow: `0 0 0 2px ${palette.ink}, inset 0 0 0 2px ${palette.ink}`,
         pointerEvents: 'none',
     },
 });
