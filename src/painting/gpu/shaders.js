@@ -105,24 +105,18 @@ half4 main(float2 at) {
 const coloring = `${greying}
 uniform shader mask;
 
-float3 splashAt(float2 at) {
-    float3 color = float3(photo.eval(at).rgb);
-    return mix(float3(greyOf(color)), color, float(mask.eval(at).a));
+half4 splash(float3 color, float2 at) {
+    return half4(half3(saturate(mix(float3(greyOf(color)), color, float(mask.eval(at).a)))), 1.0);
 }`;
 
 const splash = `${coloring}
 half4 main(float2 at) {
-    return half4(half3(splashAt(at)), 1.0);
+    return splash(photo.eval(at).rgb, at);
 }`;
-
-const sumOver = (sampler, places) =>
-    places
-        .map(([i, j]) => `across.${i} * down.${j} * ${sampler}(float2(x.${i}, y.${j})).rgb`)
-        .join(' + ');
 
 // Catmull-Rom, widened by the reduction: Skia's own cubic is not, and so aliases. Up to a
 // reduction of 2, its middle lobe spans four pixels and each side lobe two, and one linear
-// sample reads a pair. The side lobes sharpen brightness alone, as JPEG keeps color at half size.
+// sample reads a pair. JPEG keeps color at half size, so one sample of the mask is enough.
 const reducedSplash = `${coloring}
 uniform float2 origin;
 uniform float2 reduction;
@@ -145,19 +139,22 @@ float4 placeSamples(float centre, float width, out float4 weights) {
     return pairs + saturate(abs(second) / max(abs(weights), 1e-6));
 }
 
+float3 pair(float2 weights, float2 xs, float2 ys) {
+    return weights.x * photo.eval(float2(xs.x, ys.x)).rgb + weights.y * photo.eval(float2(xs.y, ys.y)).rgb;
+}
+
 half4 main(float2 at) {
     float2 centre = origin + at * reduction;
     float4 across;
     float4 down;
     float4 x = placeSamples(centre.x, reduction.x, across);
     float4 y = placeSamples(centre.y, reduction.y, down);
-    float3 color = ${sumOver('splashAt', ['xx', 'yx', 'xy', 'yy'])};
-    float3 sides = ${sumOver('photo.eval', ['zx', 'wx', 'zy', 'wy', 'xz', 'yz', 'xw', 'yw'])};
+    float2 corner = floor(centre + 0.5);
     float2 middle = float2(across.x + across.y, down.x + down.y);
-    float sideWeight = dot(middle.yx, float2(across.z + across.w, down.z + down.w));
-    color /= middle.x * middle.y;
-    color += greyOf(sides - color * sideWeight) / (middle.x * middle.y + sideWeight);
-    return half4(half3(saturate(color)), 1.0);
+    float2 sides = float2(across.z + across.w, down.z + down.w);
+    float3 sum = down.x * pair(across.xy, x.xy, y.xx) + down.y * pair(across.xy, x.xy, y.yy)
+        + middle.y * pair(across.zw, x.zw, corner.yy) + middle.x * pair(down.zw, corner.xx, y.zw);
+    return splash(sum / (middle.x * middle.y + dot(middle.yx, sides)), centre);
 }`;
 
 const fromAdobeRgb = `
