@@ -18,6 +18,7 @@ import EditorScreen from './src/screens/Editor';
 import FacebookAlbumsScreen from './src/screens/FacebookAlbums';
 import FacebookPhotosScreen from './src/screens/FacebookPhotos';
 import HomeScreen from './src/screens/Home';
+import LicencesScreen from './src/screens/Licences';
 import TutorialScreen from './src/screens/Tutorial';
 import { shieldLastTouch } from './src/utilities/lastTouch';
 
@@ -65,6 +66,7 @@ export default function App() {
                                             name="FacebookPhotos"
                                             component={FacebookPhotosScreen}
                                         />
+                                        <Stack.Screen name="Licences" component={LicencesScreen} />
                                     </Stack.Navigator>
                                 </NavigationContainer>
                             </NoticeProvider>

@@ -1,18 +1,12 @@
 // Fails if the source maps of the bundles in a folder list code that must not ship.
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { bundledSources, PLATFORMS } from './bundledSources.js';
 
 const NEVER_SHIPPED = /^\/(dev|test|bench|scripts)\//;
 const BROWSER_ONLY =
     /^\/src\/.*(\.web\.js$|\/browser\/)|\/node_modules\/(canvaskit-wasm|comlink|idb-keyval|libheif-js|react-dom|react-native-web)\//;
 
-const folder = process.argv[2];
-const maps = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.map'));
-
-const faults = ['web', 'ios', 'android'].flatMap((platform) => {
-    const sources = maps
-        .filter((name) => name.split(path.sep).includes(platform))
-        .flatMap((name) => JSON.parse(readFileSync(path.join(folder, name))).sources);
+const faults = PLATFORMS.flatMap((platform) => {
+    const sources = bundledSources(process.argv[2], platform);
     console.log(`${platform}: ${sources.length} modules`);
     if (!sources.includes('/App.js')) return [`${platform}: the app is not in the bundle`];
     return sources

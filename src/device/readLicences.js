@@ -1,0 +1,3 @@
+export default async function readLicences() {
+    return require('../../assets/licences.json');
+}
