@@ -6,11 +6,13 @@ const globals = require('globals');
 const ON_TABLETS = [
     'AbortController',
     'cancelAnimationFrame',
+    'clearInterval',
     'clearTimeout',
     'performance',
     'process',
     'requestAnimationFrame',
     'require',
+    'setInterval',
     'setTimeout',
     'TextDecoder',
     'TextEncoder',

@@ -1,13 +1,20 @@
 // An account that signs in at once, without a password or a network.
-let isSignedIn = false;
+import SourceError from '../src/api/SourceError';
+
+let user = null;
+
+export const currentUser = () => user;
 
 export default {
     isAvailable: true,
-    isSignedIn: async () => isSignedIn,
+    isSignedIn: async () => user !== null,
     async signIn() {
-        isSignedIn = true;
+        const mode = globalThis.photoSourceMode;
+        if (mode === 'cancelled') throw new SourceError('signedOut');
+        // After an expiry someone else signs in, which is the harder case.
+        user = mode === 'expired' ? 'second' : 'first';
     },
     async signOut() {
-        isSignedIn = false;
+        user = null;
     },
 };

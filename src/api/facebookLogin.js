@@ -15,14 +15,15 @@ async function askForToken() {
     const request = new AuthRequest({
         clientId: APP_ID,
         scopes: [PERMISSION],
-        redirectUri: makeRedirectUri({ native: `fb${APP_ID}://authorize` }),
+        // With the last slash, as Facebook's own SDK has it. Android is reported to need it.
+        redirectUri: makeRedirectUri({ native: `fb${APP_ID}://authorize/` }),
         // The one flow that needs no app secret.
         responseType: ResponseType.Token,
         usePKCE: false,
         // Without this Facebook never offers a declined permission again.
         extraParams: { auth_type: 'rerequest' },
     });
-    // A browser blocks a pop-up that no tap asked for; Retry is such a tap.
+    // A browser blocks a pop-up that no tap asked for; Sign in is such a tap.
     const result = await request.promptAsync(DIALOG).catch(() => null);
     // A forged answer has a token too, but not this type.
     if (result?.type !== 'success') throw new SourceError('signedOut');

@@ -1,7 +1,6 @@
-import debounce from 'lodash/debounce';
 import sortBy from 'lodash/sortBy';
-import scratchFiles from '../device/scratchFiles';
 import { MAX_PHOTO_PIXELS } from '../utilities/photoLimits';
+import downloadFile from './downloadFile';
 import graphClient from './graphClient';
 import SourceError from './SourceError';
 
@@ -9,12 +8,15 @@ const PAGE_SIZE = 60;
 // Bounds a run of pages, in case Facebook's cursors never end.
 const MOST_PAGES = 50;
 const TILE_PIXELS = 480;
+const PHOTO_FIELDS = 'id,images';
+const ALBUM_FIELDS = `id,name,count,cover_photo{${PHOTO_FIELDS}}`;
 
 const area = ({ width, height }) => width * height;
 
-async function readPage(path, fields, after) {
+async function readPage(path, fields, after, signal) {
     const { data, paging } = await graphClient.get(path, {
         params: { fields, limit: PAGE_SIZE, after },
+        signal,
     });
     // The last page has cursors too. Only `next` says that more follow.
     return { data, cursor: (paging?.next && paging.cursors?.after) ?? null };
@@ -22,7 +24,7 @@ async function readPage(path, fields, after) {
 
 function previewUrl(images) {
     const bySize = sortBy(images, area);
-    return (bySize.find(({ width }) => width >= TILE_PIXELS) ?? bySize.at(-1))?.source ?? null;
+    return (bySize.find(({ width }) => width >= TILE_PIXELS) ?? bySize.at(-1)).source;
 }
 
 function toPhoto({ id, images }, albumId) {
@@ -33,11 +35,11 @@ function toPhoto({ id, images }, albumId) {
 }
 
 export default {
-    async listAlbums() {
+    async listAlbums({ signal } = {}) {
         const albums = [];
         let cursor;
         for (let pages = 0; pages < MOST_PAGES && cursor !== null; pages++) {
-            const page = await readPage('/me/albums', 'id,name,count,cover_photo{images}', cursor);
+            const page = await readPage('/me/albums', ALBUM_FIELDS, cursor, signal);
             albums.push(...page.data);
             cursor = page.cursor;
         }
@@ -45,18 +47,19 @@ export default {
             id,
             name: name || 'Untitled album',
             count: count ?? null,
-            coverUrl: previewUrl(cover?.images),
+            cover: cover ? toPhoto(cover, id) : null,
         }));
     },
 
-    async listPhotos(albumId, startCursor) {
+    async listPhotos(albumId, startCursor, { signal } = {}) {
         let cursor = startCursor;
         // A page can be empty and still have a next one.
         for (let pages = 0; pages < MOST_PAGES; pages++) {
             const page = await readPage(
                 `/${encodeURIComponent(albumId)}/photos`,
-                'id,images',
+                PHOTO_FIELDS,
                 cursor,
+                signal,
             );
             const items = page.data.map((photo) => toPhoto(photo, albumId)).filter(Boolean);
             cursor = page.cursor;
@@ -65,21 +68,14 @@ export default {
         throw new SourceError('refused');
     },
 
-    // A slow download may take as long as it needs; one that falls silent is given up.
-    async download(photo, destPath) {
-        const controller = new AbortController();
-        const abortIfSilent = debounce(() => controller.abort(), graphClient.defaults.timeout);
-        try {
-            abortIfSilent();
-            await scratchFiles.download(photo.url, destPath, {
-                signal: controller.signal,
-                onProgress: () => abortIfSilent(),
-            });
-        } catch {
-            scratchFiles.remove(destPath);
-            throw new SourceError('unreachable');
-        } finally {
-            abortIfSilent.cancel();
-        }
+    // Links expire, so each download asks for a new one.
+    async download({ id, albumId }, destPath, options) {
+        const record = await graphClient.get(`/${encodeURIComponent(id)}`, {
+            params: { fields: PHOTO_FIELDS },
+            signal: options.signal,
+        });
+        const photo = toPhoto(record, albumId);
+        if (!photo) throw new SourceError('withheld');
+        await downloadFile(photo.url, destPath, options);
     },
 };

@@ -6,11 +6,12 @@ import SourceError from './SourceError';
 export const GRAPH_VERSION = 'v25.0';
 
 function kindOf(response) {
-    const code = response?.data?.error?.code;
+    const { code, error_subcode: subcode } = response?.data?.error ?? {};
     if (!response || response.status < 400) return 'unreachable';
     if ([102, 190].includes(code)) return 'expired';
     if (code === 10 || inRange(code, 200, 300)) return 'declined';
-    if ([4, 17, 32, 613].includes(code)) return 'rateLimited';
+    if ([4, 17, 32, 341, 368, 613].includes(code)) return 'rateLimited';
+    if (code === 100 && subcode === 33) return 'gone';
     return 'refused';
 }
 
@@ -27,9 +28,11 @@ graphClient.interceptors.request.use(async (config) => {
 });
 
 graphClient.interceptors.response.use(
-    // Every call asks for a list. Anything else is from something in between, like a hotspot.
+    // What is neither a list nor a record is from something in between, like a hotspot.
     ({ data }) =>
-        Array.isArray(data?.data) ? data : Promise.reject(new SourceError('unreachable')),
+        Array.isArray(data?.data) || data?.id
+            ? data
+            : Promise.reject(new SourceError('unreachable')),
     ({ response }) => Promise.reject(new SourceError(kindOf(response))),
 );
 

@@ -2,6 +2,7 @@ import { holdBlob } from './scratchFiles.web';
 
 export default {
     requestAccess: async () => true,
+    isBusy: () => false,
     // expo-image-picker's browser side rejects a photo whose file ending is wrong or unknown.
     pick: () =>
         new Promise((resolve) => {

@@ -17,8 +17,14 @@ export default {
     read: (uri) => bytesOf(blobs.get(uri)),
     readStart: (uri, length) => bytesOf(blobs.get(uri).slice(0, length)),
     async download(url, uri, { signal, onProgress }) {
-        const options = { responseType: 'blob', signal, onDownloadProgress: onProgress };
-        blobs.set(uri, (await axios.get(url, options)).data);
+        const { status, data } = await axios.get(url, {
+            responseType: 'blob',
+            validateStatus: null,
+            signal,
+            onDownloadProgress: ({ loaded, total }) => onProgress(loaded, total),
+        });
+        if (status === 200) blobs.set(uri, data);
+        return blobs.has(uri);
     },
     remove: (uri) => blobs.delete(uri),
     // They live in memory, so none outlasts the page.

@@ -2,15 +2,16 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deleteDraft } from '../drafts/deleteDraft';
-import { CLEAR_OF_ACTION_BAR, fonts, palette } from '../styles/theme';
+import { fonts, palette } from '../styles/theme';
+import { shieldLastTouch } from '../utilities/lastTouch';
 import useNotices from './useNotices';
 
-const CONFIRMATION = {
-    title: 'Delete this draft?',
-    message: 'Its edits will be gone for good. The photo in your library is not affected.',
+const confirmation = (record) => ({
+    title: record ? `Delete “${record.title}”?` : 'Delete this draft?',
+    message: 'Its edits will be gone for good. The photo that it came from is not affected.',
     dismissLabel: 'Cancel',
     confirm: { label: 'Delete', tone: 'danger' },
-};
+});
 
 // Gives the handler for a long press on a draft.
 export default function useDraftMenu(onDeleted) {
@@ -18,8 +19,8 @@ export default function useDraftMenu(onDeleted) {
     const { ask, explain } = useNotices();
     const { bottom } = useSafeAreaInsets();
 
-    async function confirmDelete({ id }) {
-        if (!(await ask(CONFIRMATION))) return;
+    async function confirmDelete({ id, record }) {
+        if (!(await ask(confirmation(record)))) return;
         await deleteDraft(id).catch((error) => explain(error, 'The draft could not be deleted'));
         onDeleted();
     }
@@ -34,11 +35,16 @@ export default function useDraftMenu(onDeleted) {
                 // The touched view's tag, which an iPad's popover points at.
                 anchor: event.nativeEvent.target,
                 destructiveColor: palette.danger,
-                containerStyle: { ...styles.sheet, marginBottom: bottom + CLEAR_OF_ACTION_BAR },
+                containerStyle: { ...styles.sheet, marginBottom: bottom + 96 },
+                showSeparators: true,
+                separatorStyle: styles.separator,
                 titleTextStyle: styles.title,
                 textStyle: styles.option,
             },
-            (choice) => choice === 0 && confirmDelete(draft),
+            (choice) => {
+                shieldLastTouch();
+                if (choice === 0) confirmDelete(draft);
+            },
         );
 }
 
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
         borderRadius: 10,
         overflow: 'hidden',
     },
+    separator: { backgroundColor: palette.rule },
     title: { fontFamily: fonts.regular, color: palette.inkSoft },
     option: { fontFamily: fonts.bold },
 });

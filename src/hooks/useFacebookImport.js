@@ -1,39 +1,35 @@
 import { useState } from 'react';
+import { requestDuring } from '../api/facebookAccess';
 import photoSource from '../api/photoSource';
-import SourceError from '../api/SourceError';
 import scratchFiles from '../device/scratchFiles';
-import { createDraft, requireFreeSpace } from '../drafts/import/createDraft';
-import { CANNOT_OPEN } from '../drafts/problems';
-import useNotices from './useNotices';
-import useOneAtATime from './useOneAtATime';
-
-async function importPhoto(photo) {
-    await requireFreeSpace();
-    const uri = scratchFiles.newUri();
-    await photoSource.download(photo, uri);
-    return createDraft('facebook', { uri, ref: photo.id });
-}
+import { requireFreeSpace } from '../drafts/import/createDraft';
+import useImport from './useImport';
 
 // `failure` is { message, onRetry } after a download has failed.
-export default function useFacebookImport(onImported) {
-    const [status, setStatus] = useState({});
-    const { explain } = useNotices();
-    const runAlone = useOneAtATime();
+export default function useFacebookImport(visit, title) {
+    const { status, start } = useImport('facebook');
+    const [failure, setFailure] = useState(null);
 
-    function startImport(photo) {
-        return runAlone(async () => {
-            setStatus({ isImporting: true });
-            let failure = null;
-            try {
-                onImported(await importPhoto(photo));
-            } catch (error) {
-                if (error instanceof SourceError)
-                    failure = { message: error.message, onRetry: () => startImport(photo) };
-                else explain(error, CANNOT_OPEN);
-            }
-            setStatus({ failure });
-        });
+    async function download(photo, { signal, report }) {
+        const onProgress = (progress) => report({ stage: 'downloading', progress });
+        setFailure(null);
+        await requireFreeSpace();
+        onProgress(0);
+        const uri = scratchFiles.newUri();
+        try {
+            await requestDuring(visit, () =>
+                photoSource.download(photo, uri, { signal, onProgress }),
+            );
+            return { uri, ref: photo.id, title };
+        } catch ({ message }) {
+            if (!signal.aborted) setFailure({ message, onRetry: () => importPhoto(photo) });
+            return null;
+        }
     }
 
-    return { ...status, startImport };
+    function importPhoto(photo) {
+        start((controls) => download(photo, controls));
+    }
+
+    return { status, failure, importPhoto };
 }

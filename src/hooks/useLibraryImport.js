@@ -1,19 +1,35 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import photoPicker from '../device/photoPicker';
 import scratchFiles from '../device/scratchFiles';
-import { createDraft } from '../drafts/import/createDraft';
 import { CANNOT_OPEN } from '../drafts/problems';
 import Problem from '../utilities/Problem';
-import useNotices from './useNotices';
-import useOneAtATime from './useOneAtATime';
+import useImport from './useImport';
 
-async function pickPhoto() {
-    if (await photoPicker.requestAccess()) return photoPicker.pick();
-    throw new Problem(
+const accessDenied = () =>
+    new Problem(
         'Lonehue can’t see your photos',
         'Allow access to your photos in Settings, then try again.',
         { offersSettings: true },
     );
+
+const notHandedOver = () =>
+    new Problem(
+        CANNOT_OPEN,
+        'It could not be copied from your library. If it is kept in the cloud, check your connection and try again.',
+    );
+
+const stillCopying = () =>
+    new Problem(
+        'The last photo is still downloading',
+        'Your library opens again once that has ended. Try again in a moment.',
+    );
+
+async function pickPhoto({ report }) {
+    if (photoPicker.isBusy()) throw stillCopying();
+    if (!(await photoPicker.requestAccess())) throw accessDenied();
+    return photoPicker
+        .pick(() => report({ stage: 'waiting' }))
+        .catch(() => Promise.reject(notHandedOver()));
 }
 
 async function resumeInterruptedPick() {
@@ -22,31 +38,13 @@ async function resumeInterruptedPick() {
     return picked;
 }
 
-export default function useLibraryImport(onImported) {
-    const [isImporting, setIsImporting] = useState(false);
-    const { explain } = useNotices();
-    const runAlone = useOneAtATime();
+export default function useLibraryImport() {
+    const { status, start } = useImport('library');
 
-    const importFrom = useCallback(
-        (pick) =>
-            runAlone(async () => {
-                try {
-                    const picked = await pick();
-                    if (!picked) return;
-                    setIsImporting(true);
-                    onImported(await createDraft('library', picked));
-                } catch (error) {
-                    explain(error, CANNOT_OPEN);
-                } finally {
-                    setIsImporting(false);
-                }
-            }),
-        [explain, onImported, runAlone],
-    );
-
+    const resume = useEffectEvent(() => start(resumeInterruptedPick));
     useEffect(() => {
-        importFrom(resumeInterruptedPick);
-    }, [importFrom]);
+        resume();
+    }, []);
 
-    return { isImporting, startImport: () => importFrom(pickPhoto) };
+    return { status, start: () => start(pickPhoto) };
 }

@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import ActionBar from '../components/ActionBar';
-import DraftTile from '../components/DraftTile';
+import ActionBar from '../components/home/ActionBar';
+import DraftTile from '../components/home/DraftTile';
+import Footnote from '../components/home/Footnote';
+import Welcome from '../components/home/Welcome';
 import ImportDialog from '../components/ImportDialog';
 import PageMessage from '../components/PageMessage';
 import TileGrid from '../components/TileGrid';
@@ -10,19 +11,26 @@ import useDraftMenu from '../hooks/useDraftMenu';
 import useDrafts from '../hooks/useDrafts';
 import useLibraryImport from '../hooks/useLibraryImport';
 import useThumbnailRepair from '../hooks/useThumbnailRepair';
+import useToday from '../hooks/useToday';
 import { common } from '../styles/theme';
+
+const PHOTO_CREDIT = 'Photo by John Severns';
+const DELETE_HINT = 'Touch and hold a draft to delete it.';
 
 export default function HomeScreen({ navigation }) {
     const { drafts, hasFailed, refresh } = useDrafts();
-    // Only the first of two quick taps leaves Home: one photo can be open at a time.
-    const goTo = useCallback(
-        (screen, params) => navigation.isFocused() && navigation.navigate(screen, params),
-        [navigation],
-    );
-    const openEditor = useCallback((draftId) => goTo('Editor', { draftId }), [goTo]);
-    const { isImporting, startImport } = useLibraryImport(openEditor);
+    const libraryImport = useLibraryImport();
     const openMenu = useDraftMenu(refresh);
-    useThumbnailRepair({ drafts, refresh, isImporting });
+    useThumbnailRepair({ drafts, refresh, isImporting: Boolean(libraryImport.status) });
+    const today = useToday();
+    const isEmpty = drafts?.length === 0;
+    // Only the first of two quick taps leaves Home: one photo can be open at a time.
+    const goTo = (screen, params) => navigation.isFocused() && navigation.navigate(screen, params);
+    const openEditor = (draftId) => goTo('Editor', { draftId });
+
+    const renderDraft = (draft) => (
+        <DraftTile draft={draft} today={today} onOpen={openEditor} onMenu={openMenu} />
+    );
 
     return (
         <View style={common.page}>
@@ -43,37 +51,26 @@ export default function HomeScreen({ navigation }) {
                 />
             )}
             {!hasFailed && !drafts && <PageMessage headline="Loading drafts…" />}
-            {drafts?.length === 0 && (
-                <PageMessage
-                    icon="image-plus"
-                    headline="No drafts yet – pick a photo to start."
-                    advice="It turns grey, and your finger brings the color back."
-                />
-            )}
-            {drafts?.length > 0 && (
-                <TileGrid
-                    items={drafts}
-                    renderTile={(draft) => (
-                        <DraftTile draft={draft} onOpen={openEditor} onMenu={openMenu} />
-                    )}
-                />
-            )}
-            <ActionBar
-                actions={[
-                    { label: 'New from Library', icon: 'image-multiple', onPress: startImport },
-                    {
-                        label: 'New from Facebook',
-                        icon: 'facebook',
-                        onPress: () => goTo('FacebookAlbums'),
-                    },
-                    {
-                        label: 'Tutorial',
-                        icon: 'school',
-                        onPress: () => goTo('Tutorial'),
-                    },
-                ]}
+            {isEmpty && <Welcome />}
+            {drafts?.length > 0 && <TileGrid items={drafts} renderTile={renderDraft} hasCaptions />}
+            <Footnote
+                note={drafts && (isEmpty ? PHOTO_CREDIT : DELETE_HINT)}
+                onShowLicences={() => goTo('Licences')}
             />
-            {isImporting && <ImportDialog />}
+            <ActionBar
+                main={{
+                    label: 'New from Library',
+                    icon: 'image-plus',
+                    onPress: libraryImport.start,
+                }}
+                second={{
+                    label: 'New from Facebook',
+                    icon: 'facebook',
+                    onPress: () => goTo('FacebookAlbums'),
+                }}
+                third={{ label: 'Tutorial', icon: 'school', onPress: () => goTo('Tutorial') }}
+            />
+            {libraryImport.status && <ImportDialog {...libraryImport.status} />}
         </View>
     );
 }

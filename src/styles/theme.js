@@ -4,6 +4,7 @@ export const palette = {
     violet: '#5326C4',
     violetPressed: '#3E1A99',
     pollen: '#FFC933',
+    pollenPressed: '#E5AE14',
     white: '#FFFFFF',
     mist: '#F1F0F4',
     rule: '#DAD8E0',
@@ -16,13 +17,14 @@ export const palette = {
     charcoalPressed: '#484848',
     silver: '#C4C4C4',
     backdrop: 'rgba(0, 0, 0, 0.5)',
+    pictureEdge: 'rgba(0, 0, 0, 0.1)',
     hairline: 'rgba(255, 255, 255, 0.4)',
 };
 
 export const fonts = { regular: 'DMSans_400Regular', bold: 'DMSans_700Bold' };
 
+export const MAX_FONT_SCALE = 2;
 export const TOUCH_TARGET = 48;
-export const CLEAR_OF_ACTION_BAR = 112;
 
 export const common = StyleSheet.create({
     fill: { flex: 1 },

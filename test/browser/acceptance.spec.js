@@ -181,7 +181,7 @@ test('11. Rotation', async ({ app }) => {
 test('12. Offline Facebook', async ({ app, page, context }) => {
     await page.waitForLoadState('networkidle');
     await app.tap('New from Facebook');
-    await expect(page.getByText('Facebook import is not available in this build')).toBeVisible();
+    await expect(page.getByText('Facebook import isn’t available')).toBeVisible();
     await app.back();
     await context.setOffline(true);
     await app.tap('New from Facebook');

@@ -22,7 +22,7 @@ test('a long press offers Delete, which asks first and then removes everything',
     await app.paint(SCENE.car);
     await app.back();
     await app.askToDelete();
-    await app.dialog('Delete this draft?').getByRole('button', { name: 'Cancel' }).tap();
+    await app.dialog('Delete “photo”?').getByRole('button', { name: 'Cancel' }).tap();
     await expect(app.tiles).toHaveCount(1);
 
     await app.askToDelete();

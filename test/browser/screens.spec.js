@@ -6,7 +6,7 @@ import { flat, jpeg, SCENE, sceneJpeg } from '../support/pictures.js';
 import { seedCopies } from '../support/seed.js';
 import { expect, test } from './fixtures.js';
 
-const SIZES = [LANDSCAPE, PORTRAIT, { width: 1366, height: 1024 }, { width: 390, height: 844 }];
+const SIZES = [LANDSCAPE, PORTRAIT, { width: 1366, height: 1024 }, { width: 375, height: 812 }];
 
 test.use({ build: 'build/local' });
 
@@ -28,7 +28,7 @@ async function inspect(page, name, text) {
         .toEqual([]);
 
     const misfits = await page
-        .locator('button, [role=radio], [role=slider]')
+        .locator('button, [role=link], [role=radio], [role=slider]')
         .evaluateAll((controls) =>
             controls
                 .filter((control) => {
@@ -41,6 +41,7 @@ async function inspect(page, name, text) {
                 .map((control) => control.ariaLabel ?? control.textContent),
         );
     expect.soft(misfits, `${name}: small or clipped controls`).toEqual([]);
+    expect.soft(await page.getByText(/^\?$/).count(), `${name}: icons not in the font`).toBe(0);
 }
 
 for (const viewport of SIZES) {
@@ -49,6 +50,10 @@ for (const viewport of SIZES) {
 
         test('Home and its dialogs are accessible', async ({ app, page }) => {
             await inspect(page, 'home-empty', 'No drafts yet');
+            await page.getByRole('link', { name: 'Licences' }).tap();
+            await page.getByText('Skia and CanvasKit').tap();
+            await inspect(page, 'licences', 'Source: ');
+            await app.back();
             await app.pick(await jpeg(flat(6000, 4000)));
             await inspect(page, 'home-refusal', 'larger than 20 MP');
             await app.tap('OK');
@@ -68,7 +73,7 @@ for (const viewport of SIZES) {
             await app.button('Delete').tap({ trial: true });
             await inspect(page, 'home-menu', 'Cancel');
             await app.tap('Delete');
-            await inspect(page, 'home-delete', 'Delete this draft?');
+            await inspect(page, 'home-delete', 'Delete “A very long name');
         });
 
         test('the Editor and its panels are accessible', async ({ app, page }) => {
@@ -105,9 +110,13 @@ for (const viewport of SIZES) {
                 await inspect(page, `tutorial-${step}`, `Step ${step} of 5`);
                 await app.tap('Next');
             }
-            await app.setPhotoSourceMode('slow');
+            await app.setPhotoSourceMode('cancelled');
             await app.tap('New from Facebook');
+            await inspect(page, 'facebook-signed-out', 'Sign in');
+            await app.setPhotoSourceMode('stalled');
+            await app.tap('Sign in');
             await inspect(page, 'facebook-loading', 'Loading…');
+            await app.setPhotoSourceMode(null);
             await inspect(page, 'facebook-albums', 'Balloon festival');
             await app.setPhotoSourceMode('refused');
             await page.getByText('New album').tap();
@@ -118,6 +127,10 @@ for (const viewport of SIZES) {
             await app.tap('Back');
             await page.getByText('Balloon festival').tap();
             await inspect(page, 'facebook-photos', 'Sign out');
+            await app.setPhotoSourceMode('stalled');
+            await app.tap('Photo 1');
+            await inspect(page, 'facebook-download', 'Downloading photo…');
+            await app.tap('Cancel');
             await context.setOffline(true);
             await inspect(page, 'facebook-offline', 'You’re offline');
         });

@@ -108,12 +108,30 @@ export default class Lonehue {
         );
     }
 
+    // Swipes up until `target` is near the top of the screen.
+    async scrollTo(target) {
+        const { width, height } = this.page.viewportSize();
+        const swipe = line(
+            { x: width / 2, y: height * 0.6 },
+            { x: width / 2, y: height * 0.35 },
+            3,
+        );
+        await expect(async () => {
+            await this.fingers.trace(swipe);
+            // A finger that rests before it lifts leaves no fling.
+            await this.page.waitForTimeout(150);
+            await this.fingers.lift();
+            expect(await target.isVisible()).toBe(true);
+            expect((await target.boundingBox()).y).toBeLessThan(height * 0.4);
+        }).toPass({ intervals: [0] });
+    }
+
     async askToDelete() {
         await this.fingers.hold(this.tiles.first());
         // The menu ignores taps until it has slid into place.
         await expect(async () => {
             await this.tap('Delete');
-            await this.dialog('Delete this draft?').waitFor({ timeout: 5000 });
+            await this.dialog(/^Delete .*\?$/).waitFor({ timeout: 5000 });
         }).toPass();
     }
 

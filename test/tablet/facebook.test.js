@@ -15,14 +15,6 @@ jest.mock('expo-web-browser', () => ({
         return mockBrowser.answer(new URL(url).searchParams.get('state'));
     },
 }));
-jest.mock('expo-secure-store', () => {
-    const items = new Map();
-    return {
-        getItemAsync: async (key) => items.get(key) ?? null,
-        setItemAsync: async (key, value) => void items.set(key, value),
-        deleteItemAsync: async (key) => void items.delete(key),
-    };
-});
 jest.mock('expo-constants', () => ({
     ...jest.requireActual('expo-constants'),
     __esModule: true,
@@ -36,7 +28,7 @@ const json =
     (response) =>
         response.writeHead(status).end(JSON.stringify(body));
 const graphError = (code) => json({ error: { message: 'No.', type: 'OAuthException', code } }, 400);
-const permission = (status) => json({ data: [{ permission: 'user_photos', status }] });
+const permission = (answer) => json({ data: [{ permission: 'user_photos', status: answer }] });
 
 // Serves lists one after another, by cursor.
 const paged =
@@ -56,7 +48,13 @@ let source;
 let access;
 let scratchFiles;
 
-const listAlbums = () => access.whileSignedIn(source.listAlbums);
+const status = () => access.facebookStatus.get();
+
+async function listAlbums() {
+    await access.beginVisit();
+    if (status().error) throw status().error;
+    return access.requestDuring(status().visit, source.listAlbums);
+}
 
 beforeEach(async () => {
     requests = [];
@@ -92,7 +90,7 @@ test('sign-in asks for user_photos alone, with no secret', async () => {
         client_id: '1234',
         scope: 'user_photos',
         response_type: 'token',
-        redirect_uri: 'fb1234://authorize',
+        redirect_uri: 'fb1234://authorize/',
         auth_type: 'rerequest',
         state: expect.any(String),
     });
@@ -121,8 +119,13 @@ test('albums come from every page, with or without a cover', async () => {
     };
     routes['/me/albums'] = paged([trip], [], [{ id: '2', name: 'Bare' }]);
     expect(await listAlbums()).toEqual([
-        { id: '1', name: 'Trip', count: 3, coverUrl: image(720).source },
-        { id: '2', name: 'Bare', count: null, coverUrl: null },
+        {
+            id: '1',
+            name: 'Trip',
+            count: 3,
+            cover: expect.objectContaining({ previewUrl: image(720).source }),
+        },
+        { id: '2', name: 'Bare', count: null, cover: null },
     ]);
 });
 
@@ -139,11 +142,33 @@ test('photos are paged past an empty page, each at its largest within 20 MP', as
     });
 });
 
-test('error 190 goes back to sign-in and carries on', async () => {
-    routes['/me/albums'] = (response) =>
-        (mockBrowser.visits.length === 1 ? graphError(190) : json({ data: [] }))(response);
-    expect(await listAlbums()).toEqual([]);
+test('error 190 goes back to sign-in, but not for a token that is new', async () => {
+    await listAlbums();
+    routes['/me/albums'] = graphError(190);
+    await expect(listAlbums()).rejects.toMatchObject({ kind: 'expired' });
+    expect(status()).toEqual({ visit: null, error: null, needsRenewal: true });
+
+    await expect(listAlbums()).rejects.toMatchObject({ kind: 'expired' });
     expect(requests.at(-1).authorization).toBe('Bearer TOKEN2');
+    expect(status()).toMatchObject({ error: { kind: 'expired' }, needsRenewal: false });
+});
+
+test('Sign out ends a request that is under way', async () => {
+    routes['/me/albums'] = (response) => access.signOut().then(() => json({ data: [] })(response));
+    await expect(listAlbums()).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+test('a late error 190 from one sign-in leaves the next alone', async () => {
+    await access.beginVisit();
+    routes['/me/albums'] = async (response) => {
+        await access.signOut();
+        await access.beginVisit();
+        graphError(190)(response);
+    };
+    const late = access.requestDuring(status().visit, () => source.listAlbums());
+    await expect(late).rejects.toMatchObject({ kind: 'expired' });
+    expect(status().visit).not.toBeNull();
+    expect(await source.account.isSignedIn()).toBe(true);
 });
 
 test.each([
@@ -158,8 +183,8 @@ test.each([
     expect(mockBrowser.visits).toHaveLength(2);
 });
 
-test('error 4 is a rate limit, and no error holds the token', async () => {
-    routes['/me/albums'] = graphError(4);
+test.each([4, 341, 368])('error %i means wait, and no error holds the token', async (code) => {
+    routes['/me/albums'] = graphError(code);
     const error = await listAlbums().catch((caught) => caught);
     expect(error.kind).toBe('rateLimited');
     expect(inspect(error, { depth: null })).not.toContain('TOKEN');
@@ -173,28 +198,46 @@ test('a stalled request counts as unreachable', async () => {
 });
 
 describe('a download', () => {
-    const photo = () => ({ url: image(960).source });
     const begin = (response, then) =>
         response.writeHead(200, { 'Content-Length': 8 }).write('half', then);
 
-    test('is written to its file, and is sent no token', async () => {
+    // The link that the album gave has expired, and has no route.
+    function download(uri, onProgress = () => {}) {
+        const { signal } = new AbortController();
+        return source.download({ id: '9', url: image(1).source }, uri, { signal, onProgress });
+    }
+
+    beforeEach(() => {
+        routes['/9'] = json({ id: '9', images: [image(130, 97), image(960, 720)] });
+    });
+
+    test('takes a new link, reports its progress, and is sent no token', async () => {
         await listAlbums();
-        routes['/cdn/960.jpg'] = (response) => begin(response, () => response.end('done'));
+        const onProgress = jest.fn();
+        routes['/cdn/960.jpg'] = (response) => {
+            onProgress.mockImplementationOnce(() => response.end('done'));
+            begin(response);
+        };
         const uri = scratchFiles.newUri();
-        await source.download(photo(), uri);
+        await download(uri, onProgress);
         expect(fs.readFileSync(fileURLToPath(uri), 'utf8')).toBe('halfdone');
+        expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
         expect(requests.at(-1)).toEqual({ url: '/cdn/960.jpg', authorization: undefined });
     });
 
     test.each([
-        ['is cut short', (response) => begin(response, () => response.destroy())],
-        ['stalls', (response) => begin(response)],
-    ])('that %s leaves nothing', async (_, route) => {
-        shortenTimeout();
+        ['is cut short', 'unreachable', (response) => begin(response, () => response.destroy())],
+        ['stalls', 'unreachable', (response) => begin(response)],
+        ['is refused', 'withheld', (response) => response.writeHead(403).end('Expired')],
+    ])('that %s is %s, and leaves nothing', async (what, kind, route) => {
+        if (what === 'stalls') shortenTimeout();
         routes['/cdn/960.jpg'] = route;
-        await expect(source.download(photo(), scratchFiles.newUri())).rejects.toMatchObject({
-            kind: 'unreachable',
-        });
+        await expect(download(scratchFiles.newUri())).rejects.toMatchObject({ kind });
         expect(fs.readdirSync(tablet.caches('scratch'))).toEqual([]);
+    });
+
+    test('of a deleted photo says that it is gone', async () => {
+        routes['/9'] = json({ error: { code: 100, error_subcode: 33 } }, 400);
+        await expect(download(scratchFiles.newUri())).rejects.toMatchObject({ kind: 'gone' });
     });
 });

@@ -15,10 +15,12 @@ import { prepareOriginal } from './prepareOriginal';
 const MIN_FREE_BYTES = 100_000_000;
 const TITLE_LENGTH = 40;
 
-function titleFor(fileName, date) {
-    const stem = (fileName ?? '').replace(/\.[^.]*$/, '').trim();
+const withoutEnding = (fileName) => (fileName ?? '').replace(/\.[^.]*$/, '');
+
+function titleFor(text, date) {
+    const start = text.trim().slice(0, TITLE_LENGTH);
     // Cutting must not leave half of an emoji behind.
-    return stem.slice(0, TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '') || format(date, 'PP');
+    return start.replace(/[\ud800-\udbff]$/, '') || format(date, 'PP');
 }
 
 export async function requireFreeSpace() {
@@ -39,7 +41,7 @@ async function store(record, jpeg) {
 }
 
 // Makes a draft of the scratch file at `uri`, which is then removed. Resolves to the draft's id.
-export async function createDraft(source, { uri, name, ref }) {
+export async function createDraft(source, { uri, name, ref, title = withoutEnding(name) }) {
     try {
         await requireFreeSpace();
         const id = randomUUID();
@@ -52,7 +54,7 @@ export async function createDraft(source, { uri, name, ref }) {
                 createdAt: edited.updatedAt,
                 source,
                 sourceRef: ref ?? name ?? '',
-                title: titleFor(name, edited.updatedAt),
+                title: titleFor(title, edited.updatedAt),
                 width,
                 height,
                 originalLength: jpeg.length,

@@ -55,10 +55,14 @@ export class File extends Entry {
     // Streams into the target, as Android does, so a failure can leave part of it.
     static async downloadFileAsync(url, target, { signal, onProgress }) {
         if (target.exists) throw new Error('Destination already exists');
-        const { data } = await axios.get(url, { signal, responseType: 'stream' });
+        const options = { signal, responseType: 'stream', validateStatus: null };
+        const { data, status, headers } = await axios.get(url, options);
+        if (status >= 300)
+            throw new Error(`Unable to download a file: response has status ${status}`);
+        const totalBytes = Number(headers['content-length'] ?? -1);
         for await (const chunk of data) {
             fs.appendFileSync(target.path, chunk);
-            onProgress({ bytesWritten: target.size });
+            onProgress({ bytesWritten: target.size, totalBytes });
         }
         return target;
     }

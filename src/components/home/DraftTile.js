@@ -1,29 +1,31 @@
-import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
+import upperFirst from 'lodash/upperFirst';
 import { memo, useRef } from 'react';
-import useFileUri from '../hooks/useFileUri';
-import PhotoTile from './PhotoTile';
+import useFileUri from '../../hooks/useFileUri';
+import useIsNarrow from '../../hooks/useIsNarrow';
+import describeTime from '../../utilities/describeTime';
+import PhotoTile from '../PhotoTile';
 
 const UNOPENABLE = {
     damaged: {
         icon: 'image-broken-variant',
         title: 'Damaged draft',
-        caption: 'Touch and hold to delete',
+        caption: 'It can’t be opened',
     },
     unreadable: { icon: 'update', title: 'Draft not loaded', caption: 'Tap to try again' },
-    newer: { icon: 'update', title: 'Newer draft', caption: 'Update the app to open it' },
+    newer: { icon: 'update', title: 'Newer draft', caption: 'Update the app first' },
 };
 
-function describe({ title, updatedAt }) {
-    return {
-        title,
-        caption: `Edited ${format(updatedAt, isToday(updatedAt) ? "'today', p" : 'PP, p')}`,
-    };
+function describe({ title, updatedAt }, today, isNarrow) {
+    const time = describeTime(updatedAt, today);
+    return { title, caption: isNarrow ? upperFirst(time) : `Edited ${time}` };
 }
 
-function DraftTile({ draft, onOpen, onMenu }) {
+function DraftTile({ draft, today, onOpen, onMenu }) {
     const uri = useFileUri(draft.record?.thumbnailPath);
-    const text = draft.record ? describe(draft.record) : UNOPENABLE[draft.condition];
+    const isNarrow = useIsNarrow();
+    const text = draft.record
+        ? describe(draft.record, today, isNarrow)
+        : UNOPENABLE[draft.condition];
     const isHeld = useRef(false);
 
     function openMenu(event) {
@@ -41,6 +43,7 @@ function DraftTile({ draft, onOpen, onMenu }) {
             {...text}
             label={`Draft: ${text.title}. ${text.caption}`}
             uri={uri}
+            shape={draft.record}
             onPress={() => onOpen(draft.id)}
             onLongPress={openMenu}
             onTouchStart={() => (isHeld.current = false)}
