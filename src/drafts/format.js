@@ -13,21 +13,21 @@ export const unwrittenKey = (id) => `lonehue:unwritten:${id}`;
 export const folderOf = (id) => `${ROOT_FOLDER}/${id}`;
 export const pathOf = (id, name) => `${folderOf(id)}/${name}`;
 
-const CACHE_PATH = /\/(mask|snapshot|thumbnail)-(\d+)(?:-(\d+)-(.+)\.png|\.jpg)$/;
+const CACHE_PATH = /\/(mask|snapshot|thumbnail)-(\d+)(?:\.jpg|-(\d+)-(.+)\.(?:png|(\w+)\.tiles))$/;
 
 // A mask or snapshot is named by the last stroke in it, so that one from an abandoned branch
 // cannot be taken for the present one. The serial makes every name new.
-export function cacheName({ kind, serial, position, strokeId }) {
+export function cacheName({ kind, serial, position, strokeId, checksum }) {
     if (kind === 'thumbnail') return `${kind}-${serial}.jpg`;
-    return `${kind}-${serial}-${position}-${strokeId}.png`;
+    const extension = kind === 'mask' ? 'png' : `${checksum}.tiles`;
+    return `${kind}-${serial}-${position}-${strokeId}.${extension}`;
 }
 
-// Null unless the path is a cache file's.
+// Null unless the path is a cache file's. A mask without a `checksum` is whole, and a PNG.
 export function describeCache(path) {
-    const [, kind, serial, position, strokeId] = CACHE_PATH.exec(path) ?? [];
-    return kind
-        ? { path, kind, serial: Number(serial), position: Number(position), strokeId }
-        : null;
+    const [, kind, serial, position, strokeId, checksum] = CACHE_PATH.exec(path) ?? [];
+    if (!kind) return null;
+    return { path, kind, serial: Number(serial), position: Number(position), strokeId, checksum };
 }
 
 // The cache files among a folder's names, newest first.

@@ -76,7 +76,7 @@ test('its original may have data after its end, but may not be cut short', async
 });
 
 test('once recovered by that release, it starts from its start mask, or says that it is lost', async () => {
-    const start = await maskLevels(fs.readFileSync(draftFile(id, 'mask')));
+    const start = new Uint8Array(await maskLevels(fs.readFileSync(draftFile(id, 'mask'))));
     [...tablet.values.keys()]
         .filter((key) => key.startsWith('strokes'))
         .forEach((key) => tablet.values.delete(key));

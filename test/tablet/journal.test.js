@@ -244,11 +244,11 @@ describe('whoever has locked a draft', () => {
 
 test('a large file is written and checked a little at a time', async () => {
     const files = require('../../src/device/files').default;
-    const { checksumOf } = require('../../src/drafts/fileChecks');
+    const { isIntactPng } = require('../../src/drafts/fileChecks');
     const bytes = Buffer.alloc(1_500_000, 'Lonehue');
     let clock = 0;
     jest.spyOn(performance, 'now').mockImplementation(() => (clock += 4));
-    for (const work of [() => files.write('large', bytes), () => checksumOf(bytes)]) {
+    for (const work of [() => files.write('large', bytes), () => isIntactPng(png, SIZE)]) {
         const order = [];
         setTimeout(() => order.push('frame'));
         await work().then(() => order.push('done'));

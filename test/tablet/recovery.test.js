@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { digest, flat, maskLevels, mottled } from '../support/pictures';
+import { digest, flat, mottled } from '../support/pictures';
 import { randomStrokes } from '../support/strokes';
 import { tablet } from './doubles/tablet';
 import { changeValue, cutValue, flipBit, tear } from './support/damage';
@@ -22,12 +22,17 @@ const wash = {
 let jpeg;
 let id;
 let painted;
+let restore;
 
-beforeEach(async () => {
+beforeEach(() => restore());
+
+beforeAll(async () => {
+    tablet.wipe();
     jpeg = await mottled(SIZE.width, SIZE.height, 'recovery');
     const draft = await paintedDraft(jpeg, strokes);
     id = draft.id;
     painted = digest(draft.mask);
+    restore = tablet.backUp();
 });
 
 const lossOf = (editor) => editor.journal.status.get().loss?.message ?? null;
@@ -44,19 +49,14 @@ describe.each(['mask', 'snapshot'])('a %s', (kind) => {
         ],
         [
             'from another branch',
-            async (file) => {
-                fs.rmSync(file);
-                fs.writeFileSync(
-                    file.replace(/.{12}\.png$/, 'abandoned.png'),
-                    await flat(64, 40).png().toBuffer(),
-                );
-            },
+            (file) => fs.renameSync(file, file.replace(/-\w{12}\./, '-abandoned.')),
         ],
     ])('that is %s is rebuilt from the strokes', async (_, spoil) => {
         const file = draftFile(id, kind);
         const position = Number(/-\d+-(\d+)-[^/]*$/.exec(file.slice(file.lastIndexOf(kind)))[1]);
-        const expected = digest(await maskLevels(fs.readFileSync(file)));
+        const contents = digest(fs.readFileSync(file));
         await spoil(file);
+        const expected = digest((await paintedDraft(jpeg, strokes.slice(0, position))).mask);
 
         const editor = await reopen(id);
         editor.step(position - strokes.length);
@@ -65,8 +65,8 @@ describe.each(['mask', 'snapshot'])('a %s', (kind) => {
         const rebuilt = draftFiles(id).filter((name) =>
             new RegExp(`^${kind}-\\d+-${position}-`).test(name),
         );
-        expect(rebuilt).toHaveLength(1);
-        expect(digest(await maskLevels(fs.readFileSync(draftFile(id, rebuilt[0]))))).toBe(expected);
+        expect(rebuilt).toEqual([expect.not.stringContaining('abandoned')]);
+        expect(digest(fs.readFileSync(draftFile(id, rebuilt[0])))).toBe(contents);
     });
 });
 
@@ -88,7 +88,9 @@ test.each([
     damage();
     const app = startApp();
     expect((await app.list()).map((draft) => draft.id)).toEqual([other.id, id]);
-    await expect(app.open(id)).rejects.toThrow('This draft is damaged');
+    await expect(
+        app.open(id).then((editor) => editor.settled().finally(editor.leave)),
+    ).rejects.toThrow('This draft is damaged');
     await app.remove(id);
     expect(await conditions(app)).toEqual(['sound']);
     expect([...tablet.values.keys()].join()).not.toContain(id);

@@ -3,6 +3,10 @@ import { checksumOf, isIntactPng } from '../fileChecks';
 import { damagedDraft } from '../problems';
 import { isRescued } from './cacheFiles';
 
+async function isIntact(bytes, { checksum }, size) {
+    return checksum ? (await checksumOf(bytes)) === checksum : isIntactPng(bytes, size);
+}
+
 // All that the picture is given of a draft. Nothing here can change a stroke or the cursor.
 // A position means the stroke that is there at the moment of the call.
 export function createDraftCaches({ autosave, cacheFiles, losses, isOpen }) {
@@ -16,7 +20,7 @@ export function createDraftCaches({ autosave, cacheFiles, losses, isOpen }) {
     async function readIfIntact(file, strokeId) {
         if (!isData(file) && file.strokeId !== strokeId) return null;
         const bytes = await files.read(file.path);
-        return bytes && (await isIntactPng(bytes, autosave.record())) ? bytes : null;
+        return bytes && (await isIntact(bytes, file, autosave.record())) ? bytes : null;
     }
 
     async function readMask(position) {
@@ -48,14 +52,12 @@ export function createDraftCaches({ autosave, cacheFiles, losses, isOpen }) {
         const isWanted = () => isOpen() && isUnchanged(position);
         const isThumbnail = kind === 'thumbnail';
         const strokeId = await losses.readStrokeId(position);
-        const shown = isThumbnail && {
-            thumbnailPosition: position,
-            thumbnailChecksum: await checksumOf(bytes),
-        };
+        const checksum = await checksumOf(bytes);
+        const shown = isThumbnail && { thumbnailPosition: position, thumbnailChecksum: checksum };
         // Strokes have the first call on the disk's space.
         if (!(isThumbnail || strokeId) || !(await autosave.flush()) || !isWanted()) return false;
 
-        const file = await cacheFiles.write({ kind, position, strokeId }, bytes);
+        const file = await cacheFiles.write({ kind, position, strokeId, checksum }, bytes);
         if (!isWanted()) {
             cacheFiles.forget((other) => other === file);
             return false;

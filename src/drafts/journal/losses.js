@@ -1,7 +1,10 @@
 import { Mutex } from 'async-mutex';
+import range from 'lodash/range';
+import some from 'lodash/some';
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 import without from 'lodash/without';
+import { SNAPSHOT_EVERY } from '../../painting/picture/storedMasks';
 import { lostCursor, lostHistory, lostPainting } from '../problems';
 import { isRescued } from './cacheFiles';
 
@@ -17,11 +20,19 @@ function toRanges(seqs) {
     return ranges;
 }
 
-// What these strokes painted lives on in the masks from there up to the next snapshot.
-function masksHolding({ from, to }, masks) {
-    const later = masks.filter(({ kind, position }) => kind === 'snapshot' && position >= to);
-    const last = Math.min(...later.map(({ position }) => position));
-    return masks.filter(({ position }) => position >= from && position <= last);
+// The first position by which the masks hold all that these strokes painted, or else Infinity.
+// That takes a whole mask, or every snapshot from their start to their end.
+function heldBy({ from, to }, masks) {
+    const nextSnapshot = (seq) => Math.ceil(seq / SNAPSHOT_EVERY) * SNAPSHOT_EVERY;
+    const spanning = range(nextSnapshot(from), nextSnapshot(to) + 1, SNAPSHOT_EVERY);
+    if (spanning.every((position) => some(masks, { position }))) return spanning.at(-1);
+    const whole = masks.filter(({ checksum, position }) => !checksum && position >= to);
+    return Math.min(...whole.map(({ position }) => position));
+}
+
+function masksHolding(strokes, masks) {
+    const last = heldBy(strokes, masks);
+    return masks.filter(({ position }) => position >= strokes.from && position <= last);
 }
 
 // Notes which strokes can no longer be read, rescues the masks that hold what they painted, and
@@ -50,8 +61,8 @@ export function trackLosses(autosave, cacheFiles, onLoss) {
 
     // The fields that record the loss of what these ranges painted.
     function rescue(ranges, masks, record) {
-        const paths = ranges.flatMap((range) => masksHolding(range, masks)).map(({ path }) => path);
-        const isHeld = ({ to }) => masks.some(({ position }) => position >= to);
+        const paths = ranges.flatMap((lost) => masksHolding(lost, masks)).map(({ path }) => path);
+        const isHeld = (lost) => heldBy(lost, masks) < Infinity;
         const losses = [record.untoldLoss, ranges.every(isHeld) ? 'history' : 'painting'];
         return {
             rescuedMaskPaths: union(record.rescuedMaskPaths, paths),

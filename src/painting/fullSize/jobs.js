@@ -2,15 +2,16 @@
 import { boundsOf } from '../geometry';
 import { createGraphics } from '../gpu/graphics';
 import { strokeTask, WARM_UP_STROKE } from '../gpu/strokeTask';
-import { blankMask } from '../mask';
+import { blankMask, withTiles } from '../mask';
 import { createMaskCache } from '../maskCache';
 import { chooseTarget } from '../smart/target';
 import { toSrgbJpeg } from './convert';
-import { decodeMask, encodeMask } from './maskFile';
+import { decodeTiles, encodeMask, encodeSnapshot } from './maskFile';
 import { outputTask } from './output';
 import { blockAt, decodePhoto, disposePhoto } from './photo';
 import { reduceMaskTask, reducePhotoTask } from './reduce';
 import { createTasks } from './tasks';
+import { createTileOrigins } from './tileOrigins';
 
 // At 20 MP, room for the strokes on both sides of a snapshot, which a held Undo needs.
 const MASK_BYTES = 88_000_000;
@@ -21,6 +22,7 @@ const TILES_PER_STEP = 8;
 // history.js.
 export function createJobs(Skia, raster) {
     const graphics = createGraphics(Skia, raster);
+    const origins = createTileOrigins();
     let open = null;
 
     function closePhoto() {
@@ -46,6 +48,7 @@ export function createJobs(Skia, raster) {
 
     // Answers with the states still held, since keeping one mask can evict others.
     function keepMask(state, mask, cursor) {
+        origins.note(mask.tiles, state.position);
         open.masks.put(state, mask, cursor);
         return open.masks.states();
     }
@@ -64,7 +67,8 @@ export function createJobs(Skia, raster) {
     return {
         convert: (file, isBareAdobeRgb) => toSrgbJpeg(graphics, raster, file, isBareAdobeRgb),
         encodeMask: (mask) => encodeMask(graphics, mask),
-        decodeMask: (file, size) => decodeMask(raster, file, size),
+        encodeSnapshot: (changes) => encodeSnapshot(graphics, changes),
+        decodeTiles: (file, size, indexes) => decodeTiles(raster, file, size, indexes),
 
         // Gives its size, or null. An import leaves its photo open for the Editor that follows.
         openPhoto(id, file) {
@@ -82,6 +86,22 @@ export function createJobs(Skia, raster) {
 
         keepMask,
         readMask: (state) => open.masks.get(state),
+        changedIndexes: (state, since) => origins.indexesAfter(open.masks.get(state), since),
+        changedTiles(state, since) {
+            const mask = open.masks.get(state);
+            return origins
+                .indexesAfter(mask, since)
+                .map((index) => ({ index, tile: mask.tiles[index] }));
+        },
+        // Lays the `changes` read from each position's file over a held mask, or a blank one.
+        keepLoaded(state, base, loaded, cursor) {
+            let mask = base ? open.masks.get(base) : blankMask(open.photo);
+            loaded.forEach(({ position, changes }) => {
+                mask = withTiles(mask, changes);
+                origins.note(mask.tiles, position);
+            });
+            return keepMask(state, mask, cursor);
+        },
         repeatMask: (state, before, cursor) => keepMask(state, open.masks.get(before), cursor),
         keepStroke: (state, cursor) => keepMask(state, open.tasks.finish('stroke'), cursor),
 

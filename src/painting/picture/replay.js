@@ -1,10 +1,17 @@
+import difference from 'lodash/difference';
+import map from 'lodash/map';
+import minBy from 'lodash/minBy';
 import { blankMask } from '../mask';
 import { onFileThread } from '../threads/threads';
+import { SNAPSHOT_EVERY } from './storedMasks';
 
 // Makes the full-size mask of any state on the photo thread: from the nearest mask that is held
 // there or stored, it applies the strokes that follow, and keeps each result.
 export function createReplay({ photo, photoThread, history, caches }) {
     const size = { width: photo.width, height: photo.height };
+    const allIndexes = blankMask(size).tiles.map((_, index) => index);
+    // The positions of snapshots that need an earlier one which is missing or spoiled.
+    const incomplete = new Set();
     let held = [];
     let applying = null;
 
@@ -20,13 +27,43 @@ export function createReplay({ photo, photoThread, history, caches }) {
         held = await photoThread.run(job, ...args, history.get().cursor);
     }
 
-    // Leaves the state unheld if its file is missing or spoiled. The start is then blank.
-    async function load(state) {
+    // Null if the state's file is missing or spoiled.
+    async function readTiles(state, indexes) {
         const file = await caches.readMask(state.position);
-        const stored = file && (await onFileThread('decodeMask', file, size));
-        if (file && !stored && history.includes(state)) caches.discardMask(state.position);
-        const mask = stored ?? (state.position === 0 ? blankMask(size) : null);
-        if (mask) await keep('keepMask', state, mask);
+        const changes = file && (await onFileThread('decodeTiles', file, size, indexes));
+        if (file && !changes && history.includes(state)) caches.discardMask(state.position);
+        return changes;
+    }
+
+    // The held mask to build a stored one on, and the tiles that may differ from it. One from since
+    // the last snapshot `isEarlier`, and needs just the one file. A later one is what Undo has.
+    async function chooseBase(position) {
+        const from = nearestHeld(position);
+        if (from >= Math.max(0, position - SNAPSHOT_EVERY)) {
+            return { base: history.stateAt(from), indexes: allIndexes, isEarlier: true };
+        }
+        const later = heldStates().filter((state) => state.position > position);
+        const base = minBy(later, 'position') ?? null;
+        const indexes = base ? await photoThread.run('changedIndexes', base, position) : allIndexes;
+        return { base, indexes, isEarlier: false };
+    }
+
+    // Goes back through the snapshots until it has every tile that it needs. If a file is missing
+    // or spoiled, the state is left unheld, but for the start, which is then blank.
+    async function load(state) {
+        const { base, indexes, isEarlier } = await chooseBase(state.position);
+        const loaded = [];
+        let wanted = indexes;
+        for (let position = state.position; wanted.length > 0; position -= SNAPSHOT_EVERY) {
+            const changes = await readTiles(history.stateAt(position), wanted);
+            if (!changes && state.position === 0) return keep('keepLoaded', state, null, []);
+            if (!changes && position < state.position) incomplete.add(state.position);
+            if (!changes || !history.includes(state)) return;
+            loaded.push({ position, changes });
+            wanted = isEarlier ? [] : difference(wanted, map(changes, 'index'));
+        }
+        incomplete.delete(state.position);
+        await keep('keepLoaded', state, base, loaded);
     }
 
     // What a lost stroke painted is known only if a mask was stored straight after it.
@@ -48,6 +85,17 @@ export function createReplay({ photo, photoThread, history, caches }) {
         applying = null;
     }
 
+    // Takes one short step toward a state that is not held.
+    function stepToward({ position }) {
+        const from = nearestHeld(position);
+        const stored = caches.nearestMask(position);
+        const previous = stored - SNAPSHOT_EVERY;
+        if (incomplete.has(stored) && from < previous) return stepToward({ position: previous });
+        // One stroke is quicker than a file.
+        const prefersFile = from < 0 || stored > from + 1;
+        return prefersFile ? load(history.stateAt(stored)) : applySome(from + 1);
+    }
+
     return {
         holds,
         heldStates,
@@ -56,13 +104,6 @@ export function createReplay({ photo, photoThread, history, caches }) {
             const from = Math.max(nearestHeld(position), caches.nearestMask(position));
             return Math.max(0, position - from - (applying?.done ?? 0));
         },
-        // Takes one short step toward a state that is not held.
-        stepToward({ position }) {
-            const from = nearestHeld(position);
-            const stored = caches.nearestMask(position);
-            // One stroke is quicker than a file, and shares its neighbour's tiles.
-            const prefersFile = from < 0 || stored > from + 1;
-            return prefersFile ? load(history.stateAt(stored)) : applySome(from + 1);
-        },
+        stepToward,
     };
 }

@@ -3,7 +3,7 @@ import { tablet } from './tablet';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage'));
 jest.mock('@shopify/react-native-skia', () => require('./skia'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./photos').imageManipulator);
 jest.mock('expo-image-picker', () => require('./photos').imagePicker);
