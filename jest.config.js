@@ -27,7 +27,9 @@ module.exports = {
     testTimeout: 300_000,
     projects: [
         onTablet('ios', ['<rootDir>/test/tablet/*.test.js']),
-        onTablet('android', ['<rootDir>/test/tablet/(home|screens|editor|faults).test.js']),
+        onTablet('android', [
+            '<rootDir>/test/tablet/(home|importing|screens|editor|faults).test.js',
+        ]),
         { displayName: 'unit', testMatch: ['<rootDir>/test/unit/*.test.js'] },
     ],
 };

@@ -14,8 +14,14 @@ export const sideTooLong = () =>
         'Neither side can be over 65,500 pixels. Crop it and try again.',
     );
 
-export const unreadablePhoto = () =>
-    new Problem(CANNOT_OPEN, 'The file is damaged, or is not a photo.');
+export const damagedPhoto = () =>
+    new Problem(CANNOT_OPEN, 'The file is damaged or incomplete. Try another copy of it.');
+
+export const unsupportedFormat = () =>
+    new Problem(
+        CANNOT_OPEN,
+        'Its format is not supported. Save it as an ordinary JPEG, or as HEIC, PNG, WebP, AVIF or GIF.',
+    );
 
 export const lowStorage = () =>
     new Problem(

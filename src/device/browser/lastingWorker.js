@@ -6,7 +6,7 @@ import Problem from '../../utilities/Problem';
 
 const STOPPED = new Error('A part of Lonehue stopped unexpectedly.');
 
-const notLoaded = () =>
+export const notLoaded = () =>
     new Problem(
         'Part of Lonehue could not be loaded',
         'Check your connection and reload the page.',
@@ -61,6 +61,13 @@ function connect(worker) {
         navigator.locks.request(lockName, () => end(STOPPED));
     }, worker.onerror);
     return link;
+}
+
+// For a worker that is needed for a single call.
+export function callOnce(worker, args) {
+    return connect(worker)
+        .call(args)
+        .finally(() => worker.terminate());
 }
 
 // The page's side. Gives the function that the worker serves. A worker that dies is replaced,

@@ -6,6 +6,7 @@ import { blankMask, withTiles } from '../mask';
 import { createMaskCache } from '../maskCache';
 import { chooseTarget } from '../smart/target';
 import { toSrgbJpeg } from './convert';
+import { decodeAlike, decodesWhole } from './decodeWhole';
 import { decodeTiles, encodeMask, encodeSnapshot } from './maskFile';
 import { outputTask } from './output';
 import { blockAt, decodePhoto, disposePhoto } from './photo';
@@ -65,7 +66,9 @@ export function createJobs(Skia, raster) {
     };
 
     return {
-        convert: (file, isBareAdobeRgb) => toSrgbJpeg(graphics, raster, file, isBareAdobeRgb),
+        convert: (file, orientation) => toSrgbJpeg(Skia, file, orientation),
+        decodesWhole: (file) => decodesWhole(Skia, file),
+        decodeAlike: (file, other) => decodeAlike(Skia, file, other),
         encodeMask: (mask) => encodeMask(graphics, mask),
         encodeSnapshot: (changes) => encodeSnapshot(graphics, changes),
         decodeTiles: (file, size, indexes) => decodeTiles(raster, file, size, indexes),
@@ -74,7 +77,7 @@ export function createJobs(Skia, raster) {
         openPhoto(id, file) {
             if (open?.id !== id) {
                 closePhoto();
-                const photo = decodePhoto(graphics, raster, file);
+                const photo = decodePhoto(graphics, file);
                 if (!photo) return null;
                 open = { id, photo, masks: createMaskCache(MASK_BYTES), tasks: createTasks() };
             }

@@ -4,6 +4,7 @@ import { SURFACE_SIDE } from '../gpu/graphics';
 import { imageInfo, PIXELS, SAMPLING } from '../gpu/pixelFormats';
 import { disposing, required } from '../gpu/skiaObjects';
 import { MAX_PREVIEW_REDUCTION } from '../gpu/shaders';
+import { decodeWhole } from './decodeWhole';
 
 export const BLOCK = SURFACE_SIDE;
 // Wide enough for every filter to read across a block's edge, which leaves no seam.
@@ -11,9 +12,9 @@ const GUTTER = MAX_PREVIEW_REDUCTION / 2 + 2;
 
 // Decodes a photo into blocks, because a whole one can exceed the GPU's texture limit.
 // A block answers for its `core`; its image lies at `rect`, which adds the gutter.
-export function decodePhoto(graphics, raster, file) {
+export function decodePhoto(graphics, file) {
     return disposing((own) => {
-        const decoded = own(raster.decode(file));
+        const decoded = own(decodeWhole(graphics.Skia, file));
         if (!decoded) return null;
         const size = { width: decoded.width(), height: decoded.height() };
         const blocks = splitRect(boundsOf(size), BLOCK).map((core) => {

@@ -157,18 +157,6 @@ half4 main(float2 at) {
     return splash(sum / (middle.x * middle.y + dot(middle.yx, sides)), centre);
 }`;
 
-const fromAdobeRgb = `
-uniform shader photo;
-
-half4 main(float2 at) {
-    float3 wide = pow(max(float3(photo.eval(at).rgb), 1e-6), float3(563.0 / 256.0));
-    float3 linear = clamp(
-        float3(1.39836 * wide.r - 0.39836 * wide.g, wide.g, 1.04293 * wide.b - 0.04293 * wide.g),
-        1e-6, 1.0);
-    float3 curved = 1.055 * pow(linear, float3(1.0 / 2.4)) - 0.055;
-    return half4(half3(mix(linear * 12.92, curved, step(0.0031308, linear))), 1.0);
-}`;
-
 export const SHADERS = {
     stroke,
     previewPhoto,
@@ -176,5 +164,4 @@ export const SHADERS = {
     grey,
     splash,
     reducedSplash,
-    fromAdobeRgb,
 };

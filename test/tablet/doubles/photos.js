@@ -1,4 +1,4 @@
-// The picker, the system decoder, the photo library, the share sheet and view capture.
+// The picker, the photo library, the share sheet and view capture.
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { PixelRatio, Platform } from 'react-native';
@@ -59,28 +59,6 @@ export const imagePicker = {
             tablet.parkedPhoto = null;
             return parkedPhoto && pickerResult(parkedPhoto);
         }),
-};
-
-export const imageManipulator = {
-    SaveFormat: { PNG: 'png' },
-    ImageManipulator: {
-        manipulate: (uri) => ({
-            release() {},
-            async renderAsync() {
-                const image = sharp(readUri(uri)).autoOrient().keepIccProfile();
-                await image.metadata();
-                return {
-                    release() {},
-                    saveAsync: async ({ format }) => ({
-                        uri: copyToCache(
-                            'ImageManipulator',
-                            await image.toFormat(format).toBuffer(),
-                        ),
-                    }),
-                };
-            },
-        }),
-    },
 };
 
 export const mediaLibrary = {

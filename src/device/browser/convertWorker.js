@@ -1,0 +1,4 @@
+import drawAsJpeg from './drawAsJpeg';
+import { serveCalls } from './lastingWorker';
+
+serveCalls(async () => drawAsJpeg);
