@@ -1,7 +1,8 @@
 // npm run check:photos -- FOLDER
 // Puts every photo under a folder through import, a full reveal and Save in the browser build,
-// and compares the saved file with what libvips makes of the photo.
-import { readdirSync } from 'node:fs';
+// and compares the saved file with what libvips makes of the photo, or an HDR PNG with ITU-R's
+// rendering of it.
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
@@ -10,10 +11,14 @@ import imageMagick from '../test/support/imageMagick.js';
 import Lonehue from '../test/support/Lonehue.js';
 import { decode, difference, fromPixels } from '../test/support/pictures.js';
 import { serveFolder } from '../test/support/server.js';
+import hdrReference from './hdrReference.js';
 
 const PHOTO = /\.(jpe?g|png|webp|avif|gif|hei[cf])$/i;
 // Ignoring a Display P3 profile is enough to exceed these.
 const MOST_DIFFERENCE = { mean: 1, max: 6 };
+// Tone curves differ by this much. Clipping does too, so white pixels are counted as well.
+const MOST_HDR_DIFFERENCE = { mean: 8, max: 16 };
+const MOST_HDR_WHITE = 0.001;
 const JPEG_BLOCK = 16;
 
 // sharp ships without a HEIC decoder, and gives CMYK that has no profile a printer's. It also
@@ -38,6 +43,8 @@ async function savedByLibvips(photo) {
 }
 
 const sizeOf = ({ width, height }) => `${width}×${height}`;
+
+const whiteShare = ({ data }) => data.filter((level) => level === 255).length / data.length;
 
 // Coarse enough to ignore compression, fine enough to show a turn or a mirror.
 function coarse(picture) {
@@ -64,13 +71,17 @@ async function check(app, file) {
     await app.revealAll();
     const bytes = await app.save();
     const saved = await decode(bytes);
-    const expected = await savedByLibvips(await decode(unpack(file, header)));
+    const hdr = await hdrReference(readFileSync(file), header);
+    const expected = await savedByLibvips(hdr ?? (await decode(unpack(file, header))));
     const size = sizeOf(saved);
     const { mean, max } = difference(await coarse(saved), await coarse(expected));
-    const isAlike = mean <= MOST_DIFFERENCE.mean && max <= MOST_DIFFERENCE.max;
+    const most = hdr ? MOST_HDR_DIFFERENCE : MOST_DIFFERENCE;
+    const white = hdr ? whiteShare(saved) : 0;
+    const isAlike = mean <= most.mean && max <= most.max && white <= MOST_HDR_WHITE;
+    const clipping = hdr ? `, ${(white * 100).toFixed(2)} % clipped` : '';
     return {
         isRight: size === sizeOf(expected) && isAlike && !(await sharp(bytes).metadata()).exif,
-        detail: `${size}, color off by ${mean.toFixed(2)} levels on average and ${max} at most`,
+        detail: `${size}, color off by ${mean.toFixed(2)} levels on average and ${max} at most${clipping}`,
     };
 }
 
