@@ -12,6 +12,8 @@ export const DEFAULT_BRUSH = {
     hardness: 70,
     opacity: 100,
     tolerance: 30,
+    autoTolerance: true,
+    allShades: false,
 };
 
 // The brush is solid out to `outer - fade` and gone at `outer`.

@@ -8,7 +8,7 @@ export const RGB_TO_WHITE_RELATIVE_XYZ = [
 ];
 
 // Channels run from 0 to 255.
-export function srgbToLab(rgb) {
+function srgbToLab(rgb) {
     const [r, g, b] = rgb.map((level) => {
         const value = level / 255;
         return value > 0.04045 ? ((value + 0.055) / 1.055) ** 2.4 : value / 12.92;
@@ -18,4 +18,25 @@ export function srgbToLab(rgb) {
         return value > 0.008856 ? Math.cbrt(value) : value * 7.787037 + 16 / 116;
     });
     return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+}
+
+// Hue is in degrees, from -180 to 180.
+export function describeColor(rgb) {
+    const lab = srgbToLab(rgb);
+    const [lightness, a, b] = lab;
+    return { lab, lightness, chroma: Math.hypot(a, b), hue: (Math.atan2(b, a) * 180) / Math.PI };
+}
+
+// The shorter way from one hue to another, in degrees.
+export function hueTurn(from, to) {
+    const turn = to - from;
+    return turn > 180 ? turn - 360 : turn < -180 ? turn + 360 : turn;
+}
+
+// ΔE76.
+export function deltaE(one, other) {
+    const l = one[0] - other[0];
+    const a = one[1] - other[1];
+    const b = one[2] - other[2];
+    return Math.sqrt(l * l + a * a + b * b);
 }

@@ -11,7 +11,7 @@ import {
 } from '../support/pictures.js';
 import { applyStroke, replay, splash } from '../support/plainEngine.js';
 import { seedStrokes } from '../support/seed.js';
-import { randomStrokes, worstMaskError } from '../support/strokes.js';
+import { randomShadesStrokes, randomStrokes, worstMaskError } from '../support/strokes.js';
 import { expect, test } from './fixtures.js';
 
 async function openWithStrokes(app, file, strokes) {
@@ -36,6 +36,7 @@ test('on the GPU, the shaders match the plain rules within 1 level per stroke', 
         ...stroke,
         pixelsPerPoint: [0.1, 1, 4][i % 3],
     }));
+    strokes.push(...randomShadesStrokes('gpu shades', 4, photo));
     await openWithStrokes(app, file, strokes);
 
     let after = await storedMask(app, strokes.length);

@@ -33,17 +33,72 @@ export function targetAt({ data, width, height }, point) {
 
 const lab = new Float64Array(3);
 
-export function deltaE({ data }, pixel, target) {
-    linearToLab(
+// The next call overwrites the answer.
+export function labOf({ data }, pixel) {
+    return linearToLab(
         LINEAR[data[pixel * 3]],
         LINEAR[data[pixel * 3 + 1]],
         LINEAR[data[pixel * 3 + 2]],
         lab,
     );
+}
+
+export function deltaE(photo, pixel, target) {
+    labOf(photo, pixel);
     const l = lab[0] - target[0];
     const a = lab[1] - target[1];
     const b = lab[2] - target[2];
     return Math.sqrt(l * l + a * a + b * b);
+}
+
+const within = (value, low, high) => Math.min(Math.max(value, low), high);
+
+// Rises smoothly from 0 to 1, and is a half at `middle`.
+function rise(value, middle, halfWidth) {
+    const t = within((value - middle + halfWidth) / (2 * halfWidth), 0, 1);
+    return 3 * t ** 2 - 2 * t ** 3;
+}
+
+function medianColor({ data, width, height }, x, y) {
+    const colorAt = (dx, dy) => {
+        const start = (within(y + dy, 0, height - 1) * width + within(x + dx, 0, width - 1)) * 3;
+        return data.subarray(start, start + 3);
+    };
+    const cross = [colorAt(0, 0), colorAt(-2, 0), colorAt(2, 0), colorAt(0, -2), colorAt(0, 2)];
+    const median = (pick) => cross.map(pick).sort((a, b) => a - b)[2];
+    const green = median((rgb) => rgb[1]);
+    return [0, 1, 2].map((c) => within(green + median((rgb) => rgb[c] - rgb[1]), 0, 255));
+}
+
+function shadeMatch(rgb, [targetL, targetA, targetB], match) {
+    const { tolerance, hueBelow, hueAbove, chromaFloor, colorfulness } = match;
+    const [l, a, b] = labOf({ data: rgb }, 0);
+    const angle = ((Math.atan2(b, a) - Math.atan2(targetB, targetA)) * 180) / Math.PI;
+    const turn = ((angle + 540) % 360) - 180;
+    const limit = turn < 0 ? hueBelow : hueAbove;
+    const light = (1 + (l + 16) / (targetL + 16)) / 2;
+    const chroma = Math.hypot(a, b) / light / (1 + (turn / limit) ** 2);
+    const room = Math.hypot(targetA, targetB) - chromaFloor;
+    const asColor =
+        (1 - rise(Math.abs(turn), limit, 2 + 0.3 * limit)) *
+        rise(chroma, chromaFloor, Math.min(chromaFloor / 2, 0.6 * room) + 0.001);
+    const radius = 2 + 0.3 * tolerance;
+    const asGrey =
+        1 - rise(Math.hypot((l - targetL) / 4, a - targetA, b - targetB), radius, radius / 2);
+    return colorfulness * asColor + (1 - colorfulness) * asGrey;
+}
+
+export const matchOf = ({ match, brush }) =>
+    match ?? { rule: 'distance', tolerance: brush.tolerance };
+
+// Gives the function that says how far a stroke may reveal a pixel, from 0 to 1.
+function matcher(photo, stroke) {
+    if (stroke.mode !== 'smart') return () => 1;
+    const target = targetAt(photo, stroke.points[0]);
+    const match = matchOf(stroke);
+    return match.rule === 'shades'
+        ? (x, y) => shadeMatch(medianColor(photo, x, y), target, match)
+        : (x, y) => Number(deltaE(photo, y * photo.width + x, target) <= match.tolerance);
 }
 
 function boxAround(points, reach, photo) {
@@ -88,12 +143,13 @@ function squaredDistances(points, reach, box, photo) {
 }
 
 // Changes `mask` in place.
-export function applyStroke(photo, mask, { mode, brush, pixelsPerPoint, points }) {
+export function applyStroke(photo, mask, stroke) {
+    const { mode, brush, pixelsPerPoint, points } = stroke;
     const radius = Math.max(1, (brush.sizePx * pixelsPerPoint) / 2);
     const outer = radius * (1 + brush.softness / 200);
     const ramp = Math.max(outer - (radius * brush.hardness) / 100, 1);
     const strength = brush.opacity / 100;
-    const target = mode === 'smart' && targetAt(photo, points[0]);
+    const matchAt = matcher(photo, stroke);
     const box = boxAround(points, outer, photo);
     if (box.right <= box.left || box.bottom <= box.top) return;
     const nearest = squaredDistances(points, outer, box, photo);
@@ -102,13 +158,14 @@ export function applyStroke(photo, mask, { mode, brush, pixelsPerPoint, points }
         for (let x = box.left; x < box.right; x++, at++) {
             if (nearest[at] >= outer * outer) continue;
             const pixel = y * photo.width + x;
-            if (target && deltaE(photo, pixel, target) > brush.tolerance) continue;
             const falloff = Math.min(1, (outer - Math.sqrt(nearest[at])) / ramp);
             const level = mask[pixel];
             mask[pixel] =
                 mode === 'erase'
                     ? Math.floor(level - level * falloff * strength)
-                    : Math.round(level + Math.max(0, 255 * strength - level) * falloff);
+                    : Math.round(
+                          level + Math.max(0, 255 * strength * matchAt(x, y) - level) * falloff,
+                      );
         }
     }
 }

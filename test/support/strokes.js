@@ -1,5 +1,5 @@
 import seedrandom from 'seedrandom';
-import { deltaE, targetAt } from './plainEngine.js';
+import { deltaE, matchOf, targetAt } from './plainEngine.js';
 
 // Seeded strokes in all three modes, with any brush. Each lands on the photo and may wander off it.
 export function randomStrokes(
@@ -39,14 +39,33 @@ export function randomStrokes(
     });
 }
 
+// Seeded All shades strokes as they are stored, with any limits.
+export function randomShadesStrokes(seed, count, photo) {
+    const random = seedrandom(seed);
+    return randomStrokes(seed, count, photo).map((stroke) => {
+        const targetLab = targetAt(photo, stroke.points[0]);
+        const match = {
+            rule: 'shades',
+            tolerance: stroke.brush.tolerance,
+            hueBelow: 4 + 70 * random(),
+            hueAbove: 4 + 70 * random(),
+            chromaFloor: Math.hypot(...targetLab.slice(1)) * (0.1 + 0.8 * random()),
+            colorfulness: Math.min(1, 2 * random()),
+        };
+        return { ...stroke, mode: 'smart', targetLab, match };
+    });
+}
+
 // The largest difference between two masks, leaving aside pixels within 0.5 ΔE of a tolerance.
 export function worstMaskError(photo, strokes, actual, expected) {
-    const smart = strokes.filter(({ mode }) => mode === 'smart');
+    const smart = strokes.filter(
+        (stroke) => stroke.mode === 'smart' && matchOf(stroke).rule === 'distance',
+    );
     const isBorderline = (pixel) =>
-        smart.some(
-            ({ brush, points }) =>
-                Math.abs(deltaE(photo, pixel, targetAt(photo, points[0])) - brush.tolerance) <= 0.5,
-        );
+        smart.some((stroke) => {
+            const distance = deltaE(photo, pixel, targetAt(photo, stroke.points[0]));
+            return Math.abs(distance - matchOf(stroke).tolerance) <= 0.5;
+        });
     if (actual.length !== expected.length) return Infinity;
     let worst = 0;
     for (let pixel = 0; pixel < expected.length; pixel++) {

@@ -1,10 +1,9 @@
 import { BRUSH_RANGES } from '../../painting/brush';
+import { isKnownMatch } from '../../painting/smart/match';
 
 const MODES = ['smart', 'color', 'erase'];
-const MATCH_RULES = ['distance', 'shades'];
 
 const isLab = (lab) => Array.isArray(lab) && lab.length === 3 && lab.every(Number.isFinite);
-const isMatch = ({ rule, tolerance }) => MATCH_RULES.includes(rule) && Number.isFinite(tolerance);
 const isPoint = (point) => Number.isFinite(point?.x) && Number.isFinite(point.y);
 
 // Whether a page's entry can be painted without guessing. Its points are checked apart.
@@ -15,7 +14,7 @@ export function isKnownEntry({ id, mode, brush, pixelsPerPoint, targetLab, match
         Object.keys(BRUSH_RANGES).every((name) => Number.isFinite(brush?.[name])) &&
         pixelsPerPoint > 0 &&
         (!targetLab || isLab(targetLab)) &&
-        (!match || isMatch(match))
+        (!match || isKnownMatch(match))
     );
 }
 

@@ -4,6 +4,7 @@ import { createGraphics } from '../gpu/graphics';
 import { strokeTask, WARM_UP_STROKE } from '../gpu/strokeTask';
 import { blankMask, withTiles } from '../mask';
 import { createMaskCache } from '../maskCache';
+import { surveyPhoto } from '../smart/survey';
 import { chooseTarget } from '../smart/target';
 import { toSrgbJpeg } from './convert';
 import { decodeAlike, decodesWhole } from './decodeWhole';
@@ -31,11 +32,18 @@ export function createJobs(Skia, raster) {
         open = null;
     }
 
+    function survey() {
+        open.survey ??= surveyPhoto(open.photo);
+        return open.survey;
+    }
+
+    const targetAt = (point, brush) => chooseTarget(open.photo, survey, point, brush);
+
     function applying(stroke, before) {
         const { photo } = open;
         // A finger can lift before its target is known. The first point then gives the same one.
         const lacksTarget = stroke.mode === 'smart' && !stroke.targetLab;
-        const target = lacksTarget ? chooseTarget(photo, stroke.points[0], stroke.brush) : null;
+        const target = lacksTarget ? targetAt(stroke.points[0], stroke.brush) : null;
         const sources = {
             frame: { ...boundsOf(photo), scale: 1 },
             firstPoint: 0,
@@ -84,8 +92,11 @@ export function createJobs(Skia, raster) {
             return { width: open.photo.width, height: open.photo.height };
         },
         closePhoto,
-        warmUp: () => applying(WARM_UP_STROKE, blankMask(open.photo)).advance(),
-        chooseTarget: (point, brush) => chooseTarget(open.photo, point, brush),
+        warmUp() {
+            applying(WARM_UP_STROKE, blankMask(open.photo)).advance();
+            survey();
+        },
+        chooseTarget: targetAt,
 
         keepMask,
         readMask: (state) => open.masks.get(state),

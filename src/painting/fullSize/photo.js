@@ -32,6 +32,12 @@ export function blockAt(photo, { x, y }) {
     return photo.blocks[Math.floor(y / BLOCK) * columns + Math.floor(x / BLOCK)];
 }
 
+// The RGBA bytes of an area of the photo that lies within one block's image.
+export function readBlock({ image, rect }, area) {
+    const info = imageInfo(area, PIXELS.rgba);
+    return required(image.readPixels(area.x - rect.x, area.y - rect.y, info));
+}
+
 export function disposePhoto({ blocks }) {
     blocks.forEach(({ image, shader }) => [image, shader].forEach((each) => each.dispose()));
 }

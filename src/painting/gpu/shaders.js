@@ -42,19 +42,16 @@ half4 main(float2 at) {
     float4 xs = floor(at.x) * 4.0 + float4(0.5, 1.5, 2.5, 3.5);
     float y = floor(at.y) + 0.5;
     float4 falloff = saturate((outer - sqrt(squaredDistance(xs, y))) / fade);
-    if (matchesColor > 0.0 && falloff != float4(0.0)) {
-        float2 first = float2(xs.x, y) + photoOffset;
-        float2 next = float2(1.0, 0.0);
-        falloff *= float4(matches(first), matches(first + next),
-                          matches(first + 2.0 * next), matches(first + 3.0 * next));
-    }
+    float4 match = float4(0.0);
+    if (falloff != float4(0.0)) match = matchFour(float2(xs.x, y) + photoOffset);
     float2 inMasks = at + float2(0.0, maskTop);
     float4 mask = floor(float4(before.eval(inMasks)) * 255.0 + 0.5);
     float4 earlier = float4(soFar.eval(inMasks));
     if (erases > 0.0) {
         return half4(min(earlier, floor(mask - mask * falloff * opacity / 100.0 + 1e-4) / 255.0));
     }
-    float4 raised = mask + max(255.0 * opacity / 100.0 - mask, 0.0) * falloff;
+    // The match is a ceiling, as opacity is, so that a second pass adds nothing to a faint one.
+    float4 raised = mask + max(255.0 * opacity / 100.0 * match - mask, 0.0) * falloff;
     return half4(max(earlier, floor(raised + 0.5001) / 255.0));
 }`;
 

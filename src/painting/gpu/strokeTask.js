@@ -31,7 +31,7 @@ export function strokeTask(graphics, stroke, sources) {
     const plan = createStrokePlan(stroke, frame);
     const erases = stroke.mode === 'erase';
     const brushUniforms = [plan.outer, plan.fade, stroke.brush.opacity, erases ? 1 : 0];
-    const sharedUniforms = matchUniforms(stroke).concat(brushUniforms);
+    const sharedUniforms = matchUniforms(stroke, frame.scale).concat(brushUniforms);
     const tiles = soFar.tiles.slice();
     let nextPoint = firstPoint;
     let reached = null;

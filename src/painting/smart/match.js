@@ -1,26 +1,114 @@
 import { RGB_TO_WHITE_RELATIVE_XYZ } from '../color';
 
-// The part of the stroke shader that says whether a pixel of the photo is the touched color.
+// Stored strokes are replayed through this file, so no number in it may change. Another way to
+// match is another rule.
+
+// The numbers that a stroke's `match` holds under each rule.
+const RULES = {
+    distance: ['tolerance'],
+    shades: ['tolerance', 'hueBelow', 'hueAbove', 'chromaFloor', 'colorfulness'],
+};
+
+export function isKnownMatch(match) {
+    'worklet';
+    return (
+        Object.keys(RULES).includes(match.rule) &&
+        RULES[match.rule].every((name) => Number.isFinite(match[name]))
+    );
+}
+
+// In pixels of the full-size photo. A JPEG's color noise comes in grains of two.
+const GRAIN = 2;
+
+// The part of the stroke shader that says how far a pixel is the touched color, from 0 to 1.
 export const MATCH_SHADER = `
 uniform float matchesColor;
-uniform float tolerance;
+uniform float followsShades;
+uniform float grain;
 uniform float3 targetLab;
+uniform float tolerance;
+uniform float hueBelow;
+uniform float hueAbove;
+uniform float chromaFloor;
+uniform float colorfulness;
 
-float matches(float2 at) {
-    float3 srgb = float3(photo.eval(at).rgb);
+float3 toLab(float3 srgb) {
     srgb = floor(srgb * 255.0 + 0.5) / 255.0;
     float3 linear = mix(srgb / 12.92, pow((srgb + 0.055) / 1.055, float3(2.4)), step(0.04045, srgb));
     float3 xyz = linear * float3x3(${RGB_TO_WHITE_RELATIVE_XYZ.flat().join(', ')});
     float3 root = pow(max(xyz, 0.008856), float3(1.0 / 3.0));
     float3 f = mix(xyz * 7.787037 + 16.0 / 116.0, root, step(0.008856, xyz));
-    float3 off = float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z)) - targetLab;
+    return float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z));
+}
+
+// Green, and how far red and blue are from it, which parts a pixel's tint from its brightness.
+float3 tintAt(float2 at) {
+    float3 srgb = float3(photo.eval(at).rgb);
+    return srgb - float3(srgb.g, 0.0, srgb.g);
+}
+
+// The median of a pixel and four around it. A mean would carry color across edges.
+float3 withoutNoise(float2 at) {
+    float3 left = tintAt(at - float2(grain, 0.0));
+    float3 right = tintAt(at + float2(grain, 0.0));
+    float3 above = tintAt(at - float2(0.0, grain));
+    float3 below = tintAt(at + float2(0.0, grain));
+    float3 one = max(min(left, right), min(above, below));
+    float3 other = min(max(left, right), max(above, below));
+    float3 tint = clamp(tintAt(at), min(one, other), max(one, other));
+    return saturate(tint + float3(tint.g, 0.0, tint.g));
+}
+
+float matchesHue(float3 lab) {
+    float across = targetLab.y * lab.z - targetLab.z * lab.y;
+    float turn = degrees(atan(across, dot(targetLab.yz, lab.yz) + 1e-4));
+    float limit = turn < 0.0 ? hueBelow : hueAbove;
+    float hueFade = 2.0 + 0.3 * limit;
+    // Shadow lowers chroma and glare keeps hue. So what is light, or off in hue, needs more chroma.
+    float light = 0.5 + 0.5 * (lab.x + 16.0) / (targetLab.x + 16.0);
+    float chroma = length(lab.yz) / (light * (1.0 + turn * turn / (limit * limit)));
+    float chromaFade = min(0.5 * chromaFloor, 0.6 * (length(targetLab.yz) - chromaFloor)) + 1e-3;
+    return (1.0 - smoothstep(limit - hueFade, limit + hueFade, abs(turn)))
+        * smoothstep(chromaFloor - chromaFade, chromaFloor + chromaFade, chroma);
+}
+
+// A grey has no hue to follow, so its shades are the colors near it, with lightness counting little.
+float matchesGrey(float3 off) {
+    float radius = 2.0 + 0.3 * tolerance;
+    return 1.0 - smoothstep(0.5 * radius, 1.5 * radius, length(off * float3(0.25, 1.0, 1.0)));
+}
+
+float matches(float2 at) {
+    float3 srgb;
+    if (grain > 0.0) srgb = withoutNoise(at);
+    else srgb = float3(photo.eval(at).rgb);
+    float3 lab = toLab(srgb);
+    float3 off = lab - targetLab;
+    if (followsShades > 0.0) return mix(matchesGrey(off), matchesHue(lab), colorfulness);
     return step(dot(off, off), tolerance * tolerance);
+}
+
+float4 matchFour(float2 first) {
+    if (matchesColor == 0.0) return float4(1.0);
+    float2 next = float2(1.0, 0.0);
+    return float4(matches(first), matches(first + next),
+                  matches(first + 2.0 * next), matches(first + 3.0 * next));
 }`;
 
-export function matchUniforms({ mode, brush, targetLab, match }) {
+// `scale` is that of the photo being painted on. Reducing it by half has already evened out noise.
+export function matchUniforms({ mode, brush, targetLab, match: stored }, scale) {
     'worklet';
-    if (mode !== 'smart') return [0, 0, 0, 0, 0];
-    const { rule, tolerance } = match ?? { rule: 'distance', tolerance: brush.tolerance };
-    if (rule !== 'distance') throw new Error(`Unknown Smart rule: ${rule}`);
-    return [1, tolerance, ...targetLab];
+    const match = stored ?? { rule: 'distance', tolerance: brush.tolerance };
+    if (!isKnownMatch(match)) throw new Error(`Unknown Smart rule: ${match.rule}`);
+    const { tolerance, hueBelow = 0, hueAbove = 0, chromaFloor = 0, colorfulness = 0 } = match;
+    return [
+        mode === 'smart' ? 1 : 0,
+        ...(match.rule === 'shades' ? [1, Math.floor(GRAIN * scale)] : [0, 0]),
+        ...(targetLab ?? [0, 0, 0]),
+        tolerance,
+        hueBelow,
+        hueAbove,
+        chromaFloor,
+        colorfulness,
+    ];
 }

@@ -28,5 +28,7 @@ export default async function openEngine(file) {
             runTask('output', state, size);
             return Buffer.from(jobs.finish('output'));
         },
+        chooseTarget: jobs.chooseTarget,
+        close: jobs.closePhoto,
     };
 }
