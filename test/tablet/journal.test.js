@@ -256,3 +256,15 @@ test('a large file is written and checked a little at a time', async () => {
     }
     expect(fs.readFileSync(tablet.documents('large')).equals(bytes)).toBe(true);
 });
+
+test('new drafts and the tutorial start with All shades as it was last set', async () => {
+    await require('../../src/device/settings').changeSettings({ allShades: true });
+    const { openPracticeJournal } = require('../../src/drafts/journal/practiceJournal');
+    const practice = await openPracticeJournal(jpeg);
+    const journals = [
+        practice,
+        await openJournal(await app.importPhoto(jpeg)),
+        await openJournal(),
+    ];
+    expect(journals.map(({ opened }) => opened.brush.allShades)).toEqual([true, true, false]);
+});
