@@ -9,6 +9,19 @@ const NEEDS_BABEL = [
     'standard-navigation',
 ];
 
+// The tablet tests in which Android can differ from iOS.
+const ON_ANDROID = [
+    'backButton',
+    'editor',
+    'facebook',
+    'faults',
+    'home',
+    'importing',
+    'photoAccess',
+    'screens',
+    'sharing',
+];
+
 const onTablet = (platform, testMatch) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -26,10 +39,8 @@ const onTablet = (platform, testMatch) => ({
 module.exports = {
     testTimeout: 300_000,
     projects: [
-        onTablet('ios', ['<rootDir>/test/tablet/*.test.js']),
-        onTablet('android', [
-            '<rootDir>/test/tablet/(home|importing|screens|editor|faults).test.js',
-        ]),
+        onTablet('ios', ['<rootDir>/test/tablet/!(backButton).test.js']),
+        onTablet('android', [`<rootDir>/test/tablet/(${ON_ANDROID.join('|')}).test.js`]),
         { displayName: 'unit', testMatch: ['<rootDir>/test/unit/*.test.js'] },
     ],
 };

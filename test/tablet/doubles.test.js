@@ -1,6 +1,7 @@
 // Every tablet test runs on these doubles. Here they show that they catch what a tablet would.
 import { flat, jpeg, RED } from '../support/pictures';
 import { tablet } from './doubles/tablet';
+import { close } from './support/redPhoto';
 
 beforeEach(() => {
     tablet.restart();
@@ -68,7 +69,6 @@ test('Maps and Sets cross, and an error’s own fields do not', async () => {
 
 describe('a Display P3 file', () => {
     const RED_IN_P3 = [184, 71, 51];
-    const close = (color) => color.map((level) => expect.closeTo(level, -0.7));
     let skia;
     let image;
 

@@ -1,31 +1,21 @@
 import fs from 'node:fs';
-import { chroma, decode, digest, flat, greyOf, jpeg, RED } from '../support/pictures';
+import { chroma, decode, flat, greyOf, RED } from '../support/pictures';
 import { tablet } from './doubles/tablet';
 import launchScreens from './support/launchScreens';
+import { close, launchWithRedPhoto, LEFT, pickAndPaint, RIGHT } from './support/redPhoto';
 
-const LEFT = { x: 30, y: 50 };
-const RIGHT = { x: 130, y: 50 };
-const close = (color) => color.map((level) => expect.closeTo(level, -0.7));
 const cacheFiles = () =>
     fs.readdirSync(tablet.caches(), { recursive: true }).filter((name) => name.includes('.'));
 
 let app;
 
-async function pickAndPaint() {
-    await app.press('New from Library');
-    await app.press('Not now');
-    await app.layOutCanvas();
-    await app.touch(LEFT);
-}
-
 beforeEach(async () => {
-    tablet.chosenPhoto = { bytes: await jpeg(flat(160, 100)), fileName: 'IMG_1.JPG' };
-    app = await launchScreens();
+    app = await launchWithRedPhoto();
 });
 afterEach(() => app.kill());
 
 test('pick, paint, reopen after a kill, undo, redo and Save', async () => {
-    await pickAndPaint();
+    await pickAndPaint(app);
     expect(await app.colorsAt(LEFT, RIGHT)).toEqual([close(RED), close(greyOf(RED))]);
 
     app.kill();
@@ -45,7 +35,7 @@ test('pick, paint, reopen after a kill, undo, redo and Save', async () => {
 });
 
 test('Back captures a thumbnail of the whole photo, and swipe-back is off', async () => {
-    await pickAndPaint();
+    await pickAndPaint(app);
     const { descriptors } = app.screen.UNSAFE_root.find(
         ({ props }) => props.descriptors && props.state,
     ).props;
@@ -66,19 +56,8 @@ test('Back captures a thumbnail of the whole photo, and swipe-back is off', asyn
     expect(chroma(thumbnail.at({ x: 500, y: 190 }))).toBeLessThan(3);
 });
 
-test('the back button closes a panel first, and then the Editor', async () => {
-    await pickAndPaint();
-    await app.press('Brush');
-    expect(app.screen.getByLabelText('Tolerance')).toBeTruthy();
-    await app.pressBackButton();
-    expect(app.screen.queryByLabelText('Tolerance')).toBeNull();
-    expect(app.screen.getByLabelText('Photo canvas')).toBeTruthy();
-    await app.pressBackButton();
-    await app.sees('IMG_1');
-});
-
 test('no GPU work starts in the background, and Save finishes on return', async () => {
-    await pickAndPaint();
+    await pickAndPaint(app);
     await app.press('Save');
     await app.setAppState('background');
     await app.press('Save to Photos');
@@ -88,42 +67,13 @@ test('no GPU work starts in the background, and Save finishes on return', async 
     await app.sees('Saved to Photos');
 });
 
-test('Share is anchored on its button, and hands over what Save makes', async () => {
-    await pickAndPaint();
-    await app.press('Save');
-    await app.press('Save to Photos');
-    await app.sees('Saved to Photos');
-    await app.press('Share');
-    await app.press('Share…');
-    await app.sees('Share sheet closed');
-    expect(tablet.shared[0].anchor).toEqual({ x: 700, y: 30, width: 60, height: 56 });
-    expect(digest(tablet.shared[0].read())).toBe(digest(tablet.library[0]));
-});
-
-test('a denied Save explains, offers Settings and keeps the draft', async () => {
-    await pickAndPaint();
-    tablet.photoAccess = 'none';
-    await app.press('Save');
-    await app.press('Save to Photos');
-    await app.press('Open Settings');
-    expect(app.openSettings).toHaveBeenCalledTimes(1);
-    expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
-});
-
 test('a Save that fails says why and leaves no temporary file', async () => {
-    await pickAndPaint();
+    await pickAndPaint(app);
     tablet.fillDisk();
     await app.press('Save');
     await app.press('Save to Photos');
     await app.sees(/not enough space|storage is full/);
     expect([tablet.library, cacheFiles()]).toEqual([[], []]);
-});
-
-test('denied library access offers Settings', async () => {
-    tablet.photoAccess = 'none';
-    await app.press('New from Library');
-    await app.press('Open Settings');
-    expect(app.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('under 100 MB free, no draft is made', async () => {

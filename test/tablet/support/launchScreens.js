@@ -80,6 +80,11 @@ export default async function launchScreens() {
             fireEvent.press(await screen.findByRole('button', { name }));
             await wait(0);
         },
+        longPress: async (name) =>
+            fireEvent(await screen.findByRole('button', { name }), 'longPress', {
+                nativeEvent: {},
+            }),
+        // False if nothing took the press, in which case Android leaves the app.
         pressBackButton: () =>
             act(async () => [...backListeners].reverse().some((listener) => listener())),
         setAppState,

@@ -1,0 +1,91 @@
+// Android's Back closes the uppermost thing as its Cancel would, and does nothing else.
+import { RED } from '../support/pictures';
+import { tablet } from './doubles/tablet';
+import { close, launchWithRedPhoto, LEFT, pickAndPaint } from './support/redPhoto';
+
+let app;
+
+beforeEach(async () => {
+    app = await launchWithRedPhoto();
+});
+afterEach(() => app.kill());
+
+const isInEditor = () =>
+    app.screen.queryByLabelText('Photo canvas', { includeHiddenElements: true }) !== null;
+
+async function backOutOf(text) {
+    await app.sees(text);
+    const wasInEditor = isInEditor();
+    expect(await app.pressBackButton()).toBe(true);
+    await app.waitFor(() => expect(app.screen.queryAllByText(text).length).toBe(0));
+    // Long enough for the Editor to leave, had it been asked to.
+    await app.wait(200);
+    expect(isInEditor()).toBe(wasInEditor);
+}
+
+test('the tutorial offer, the Brush panel, the Save sheet, the Editor and then the app', async () => {
+    await app.press('New from Library');
+    await backOutOf('New to Smart Mode?');
+    await app.layOutCanvas();
+    await app.press('Brush');
+    await app.pressBackButton();
+    expect(app.screen.queryByLabelText('Softness')).toBeNull();
+    await app.press('Save');
+    await backOutOf('Save to Photos');
+
+    expect(await app.pressBackButton()).toBe(true);
+    await app.sees('IMG_1');
+    expect(await app.pressBackButton()).toBe(false);
+});
+
+test('a notice that offers Settings closes without opening them', async () => {
+    tablet.photoAccess = 'none';
+    await app.press('New from Library');
+    await backOutOf('Open Settings');
+    expect(app.openSettings).not.toHaveBeenCalled();
+});
+
+test('a Save that is under way is not given up', async () => {
+    await pickAndPaint(app);
+    await app.press('Save');
+    // It waits there for the GPU.
+    await app.setAppState('inactive');
+    await app.press('Save to Photos');
+    expect(await app.pressBackButton()).toBe(true);
+    expect(app.screen.getByRole('progressbar')).toBeTruthy();
+    await app.setAppState('active');
+    await app.sees('Saved to Photos');
+    expect(isInEditor()).toBe(true);
+});
+
+test('the wait for a photo in the cloud is cancelled', async () => {
+    tablet.chosenPhoto = new Promise(() => {});
+    await app.press('New from Library');
+    await backOutOf('Waiting for your photo…');
+});
+
+test('the warning about unsaved strokes keeps them', async () => {
+    await pickAndPaint(app);
+    await app.press('Undo');
+    tablet.fillDisk();
+    await app.touch(LEFT);
+    await app.pressBackButton();
+    await backOutOf('Leave without saving?');
+    expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
+});
+
+test('a draft’s menu and its question both keep the draft', async () => {
+    await pickAndPaint(app);
+    await app.press('Back');
+    await app.longPress(/^Draft/);
+    await app.wait(600);
+    await backOutOf('Delete');
+
+    await app.longPress(/^Draft/);
+    await app.wait(600);
+    await app.press('Delete');
+    await backOutOf(/gone for good/);
+    await app.press(/^Draft: IMG_1/);
+    await app.layOutCanvas();
+    expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
+});
