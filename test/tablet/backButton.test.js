@@ -49,7 +49,7 @@ test('a Save that is under way is not given up', async () => {
     await pickAndPaint(app);
     await app.press('Save');
     // It waits there for the GPU.
-    await app.setAppState('inactive');
+    await app.setAppState('background');
     await app.press('Save to Photos');
     expect(await app.pressBackButton()).toBe(true);
     expect(app.screen.getByRole('progressbar')).toBeTruthy();
