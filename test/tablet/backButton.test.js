@@ -1,6 +1,7 @@
 // Android's Back closes the uppermost thing as its Cancel would, and does nothing else.
 import { RED } from '../support/pictures';
 import { tablet } from './doubles/tablet';
+import launchScreens from './support/launchScreens';
 import { close, launchWithRedPhoto, LEFT, pickAndPaint } from './support/redPhoto';
 
 let app;
@@ -28,6 +29,7 @@ test('the tutorial offer, the Brush panel, the Save sheet, the Editor and then t
     await backOutOf('New to Smart Mode?');
     await app.layOutCanvas();
     await app.press('Brush');
+    expect(app.screen.getByLabelText('Softness')).toBeTruthy();
     await app.pressBackButton();
     expect(app.screen.queryByLabelText('Softness')).toBeNull();
     await app.press('Save');
@@ -72,6 +74,17 @@ test('the warning about unsaved strokes keeps them', async () => {
     await app.pressBackButton();
     await backOutOf('Leave without saving?');
     expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
+});
+
+test('the notice of a repair leaves the draft open', async () => {
+    await pickAndPaint(app);
+    await app.press('Back');
+    await app.sees('IMG_1');
+    app.kill();
+    tablet.values.delete([...tablet.values.keys()].find((key) => key.startsWith('draft:')));
+    app = await launchScreens();
+    await app.press(/^Draft/);
+    await backOutOf('This draft was repaired');
 });
 
 test('a draft’s menu and its question both keep the draft', async () => {

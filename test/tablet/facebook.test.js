@@ -1,10 +1,12 @@
 // The real Graph client and sign-in, against a loopback server that answers as Facebook's
 // reference says.
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { inspect } from 'node:util';
 import { listen } from '../support/server';
 import { tablet } from './doubles/tablet';
+import launchScreens from './support/launchScreens';
 
 const mockBrowser = { visits: [], answer: null };
 
@@ -15,6 +17,7 @@ jest.mock('expo-web-browser', () => ({
         return mockBrowser.answer(new URL(url).searchParams.get('state'));
     },
 }));
+jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 jest.mock('expo-constants', () => ({
     ...jest.requireActual('expo-constants'),
     __esModule: true,
@@ -56,6 +59,10 @@ async function listAlbums() {
     return access.requestDuring(status().visit, source.listAlbums);
 }
 
+function callLoopbackServer() {
+    require('../../src/api/graphClient').default.defaults.baseURL = server.url;
+}
+
 beforeEach(async () => {
     requests = [];
     routes = { '/me/permissions': permission('granted'), '/me/albums': paged([]) };
@@ -71,7 +78,7 @@ beforeEach(async () => {
     process.env.EXPO_PUBLIC_FACEBOOK_APP_ID = '1234';
     tablet.restart();
     jest.resetModules();
-    require('../../src/api/graphClient').default.defaults.baseURL = server.url;
+    callLoopbackServer();
     source = require('../../src/api/photoSource').default;
     access = require('../../src/api/facebookAccess');
     scratchFiles = require('../../src/device/scratchFiles').default;
@@ -239,5 +246,50 @@ describe('a download', () => {
     test('of a deleted photo says that it is gone', async () => {
         routes['/9'] = json({ error: { code: 100, error_subcode: 33 } }, 400);
         await expect(download(scratchFiles.newUri())).rejects.toMatchObject({ kind: 'gone' });
+    });
+});
+
+describe('on the screens', () => {
+    let app = null;
+
+    async function restartToAlbums() {
+        app?.kill();
+        app = await launchScreens();
+        callLoopbackServer();
+        await app.press('New from Facebook');
+        await app.sees('Trip');
+    }
+
+    beforeEach(() => {
+        app = null;
+        routes['/me/albums'] = paged([{ id: '1', name: 'Trip' }]);
+        return restartToAlbums();
+    });
+    afterEach(() => app.kill());
+
+    test('the token lasts through a restart, in the keychain alone, until Sign out', async () => {
+        await restartToAlbums();
+        expect(mockBrowser.visits).toHaveLength(1);
+        expect(requests.at(-1).authorization).toBe('Bearer TOKEN1');
+        expect([...tablet.values].join()).not.toContain('TOKEN1');
+
+        await app.press('Sign out');
+        await app.waitFor(() => expect(tablet.keychain.size).toBe(0));
+        await restartToAlbums();
+        expect(requests.at(-1).authorization).toBe('Bearer TOKEN2');
+    });
+
+    test('Android’s Back cancels a download, and stays in the album', async () => {
+        const photo = { id: '7', images: [image(800, 600)] };
+        Object.assign(routes, { '/1/photos': paged([photo]), '/7': json(photo) });
+        const download = new Promise((resolve) => (routes['/cdn/800.jpg'] = resolve));
+        await app.press(/^Album: Trip/);
+        await app.press(/^Photo/);
+        const hungUp = once(await download, 'close');
+        await app.sees('Downloading photo…');
+        await app.pressBackButton();
+        await hungUp;
+        expect(app.screen.queryByText('Downloading photo…')).toBeNull();
+        expect(app.screen.getByRole('button', { name: /^Photo/ })).toBeTruthy();
     });
 });

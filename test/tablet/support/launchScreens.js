@@ -20,6 +20,11 @@ function collectListeners(target) {
     return listeners;
 }
 
+// A drawing is recorded, handed to the main thread and drawn, each in a turn of its own.
+async function drawn() {
+    for (let turn = 0; turn < 3; turn++) await new Promise(requestAnimationFrame);
+}
+
 // Starts the whole app in a new process.
 export default async function launchScreens() {
     tablet.restart();
@@ -59,7 +64,7 @@ export default async function launchScreens() {
                 changedTouches: [{ id: 0, ...point }],
             });
             await sleep(16);
-            await new Promise(requestAnimationFrame);
+            await drawn();
         });
     const setAppState = (state) =>
         act(async () => {
@@ -104,6 +109,7 @@ export default async function launchScreens() {
         async colorsAt(...points) {
             await settled();
             await wait(50);
+            await act(drawn);
             const { mountedViews } = require('@shopify/react-native-skia');
             const view = mountedViews.find(({ props }) => props.style.width === CANVAS.width);
             const { at } = await decode(view.png());
