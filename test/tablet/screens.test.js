@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import { chroma, decode, flat, greyOf, RED } from '../support/pictures';
+import { CARD, fixture } from '../support/photoKinds';
+import { chroma, decode, difference, flat, greyOf, RED } from '../support/pictures';
 import { tablet } from './doubles/tablet';
 import launchScreens from './support/launchScreens';
 import { close, launchWithRedPhoto, LEFT, pickAndPaint, RIGHT } from './support/redPhoto';
@@ -48,12 +49,13 @@ test('Back captures a thumbnail of the whole photo, and swipe-back is off', asyn
 
     await app.press('Back');
     await app.sees('IMG_1');
-    const [record] = [...tablet.values]
-        .filter(([key]) => key.startsWith('draft:'))
-        .map(([, text]) => JSON.parse(text));
-    const thumbnail = await decode(tablet.documents(record.thumbnailPath));
-    expect(thumbnail.at({ x: 110, y: 190 })).toEqual(close(RED));
-    expect(chroma(thumbnail.at({ x: 500, y: 190 }))).toBeLessThan(3);
+    const key = [...tablet.values.keys()].find((each) => each.startsWith('draft:'));
+    await app.waitFor(async () => {
+        const { thumbnailPath } = JSON.parse(tablet.values.get(key));
+        const thumbnail = await decode(tablet.documents(thumbnailPath));
+        expect(thumbnail.at({ x: 110, y: 190 })).toEqual(close(RED));
+        expect(chroma(thumbnail.at({ x: 500, y: 190 }))).toBeLessThan(3);
+    });
 });
 
 test('no GPU work starts in the background, and Save finishes on return', async () => {
@@ -95,4 +97,14 @@ test('an AVIF picked just before the app was destroyed opens through the system 
     await app.touch(LEFT);
     expect(await app.colorsAt(LEFT)).toEqual([close(RED)]);
     expect(cacheFiles()).toEqual([]);
+});
+
+test('a Display P3 HEIC opens through the system decoder, and shows its own colors', async () => {
+    tablet.chosenPhoto = { bytes: fixture('heic-nclx-before-p3-icc.heic'), fileName: 'IMG_2.HEIC' };
+    await app.press('New from Library');
+    await app.press('Not now');
+    await app.layOutCanvas();
+    const quarters = [25, 75].flatMap((y) => [40, 120].map((x) => ({ x, y })));
+    for (const point of quarters) await app.touch(point);
+    expect(difference((await app.colorsAt(...quarters)).flat(), CARD.flat()).max).toBeLessThan(7);
 });
