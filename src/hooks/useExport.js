@@ -1,5 +1,5 @@
 import throttle from 'lodash/throttle';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import photoLibrary from '../device/photoLibrary';
 import rectInWindow from '../device/rectInWindow';
 import sharePicture from '../device/shareSheet';
@@ -33,14 +33,26 @@ const accessDenied = () =>
         { offersSettings: true },
     );
 
-// `progress` is null unless a picture is being made.
+// `progress` is null until the user is waiting for the picture.
 export default function useExport({ session, title, shareRef, onClose }) {
     const [progress, setProgress] = useState(null);
     const { ask, toast, explain } = useNotices();
     const runAlone = useOneAtATime();
+    const started = useRef(null);
 
-    // Each new frame of the bar takes the GPU away from the picture.
-    const render = () => session.render(throttle(setProgress, PROGRESS_MS));
+    // The picture is made while the user chooses what to do with it.
+    useEffect(() => {
+        started.current = session.startExport();
+        return started.current.cancel;
+    }, [session]);
+
+    function render() {
+        const { jpeg, progress: made } = started.current;
+        // Each new frame of the bar takes the GPU away from the picture.
+        return jpeg.finally(
+            made.subscribe(throttle(() => setProgress(made.get().done), PROGRESS_MS)),
+        );
+    }
 
     async function saveAs(name) {
         if (!(await photoLibrary.requestAccess())) throw accessDenied();

@@ -1,19 +1,32 @@
+import { createStore } from '../utilities/store';
 import { outputSize } from './outputSize';
 
 // The rest of the time goes on the JPEG.
 const DRAWING_SHARE = 0.9;
 
-// Resolves to the finished JPEG of the current state. `onProgress` is given fractions from 0 to 1.
-export default function exportPicture({ photo, history, picture }, onProgress) {
+// Starts making the finished picture of the current state. `jpeg` resolves to its bytes, or to
+// null after `cancel`, and `progress` holds the share that is `done`.
+export default function exportPicture({ photo, history, picture }) {
+    const progress = createStore({ done: 0 });
+    let isUnderWay = true;
+
+    function end() {
+        if (isUnderWay) picture.setActivity('pausing');
+        isUnderWay = false;
+    }
+
     async function render(photoThread) {
-        await photoThread.run('begin', 'output', [history.current(), outputSize(photo)]);
-        for (let done = 0; done < 1;) {
-            done = await photoThread.run('advance', 'output');
-            onProgress(done * DRAWING_SHARE);
+        if (isUnderWay)
+            await photoThread.run('begin', 'output', [history.current(), outputSize(photo)]);
+        for (let drawn = 0; isUnderWay && drawn < 1;) {
+            drawn = await photoThread.run('advance', 'output');
+            progress.set({ done: drawn * DRAWING_SHARE });
         }
-        return photoThread.run('finish', 'output');
+        return isUnderWay ? photoThread.run('finish', 'output') : null;
     }
 
     picture.setActivity('exporting');
-    return picture.withCurrentMask(render).finally(() => picture.setActivity('pausing'));
+    const jpeg = picture.withCurrentMask(render);
+    jpeg.then(end, end);
+    return { jpeg, progress, cancel: end };
 }

@@ -61,9 +61,9 @@ export function createSession(photo, journal) {
         showOriginal: picture.showOriginal,
         paint: input.paint,
         resetView: input.resetView,
-        render(onProgress) {
+        startExport() {
             input.touches.interrupt();
-            return exportPicture({ photo, history: history.reader, picture }, onProgress);
+            return exportPicture({ photo, history: history.reader, picture });
         },
 
         // Call it again whenever the size changes. Gives the function that detaches the screen.

@@ -27,10 +27,20 @@ test('progress rises step by step, and a double tap saves once', async ({ app, p
         observer.observe(document.body, { subtree: true, attributeFilter: ['aria-valuenow'] });
         return values;
     });
+    // The picture is begun as the sheet opens, so its steps are held back until after the taps.
+    for (const worker of page.workers()) {
+        await worker.evaluate(() => {
+            const { postMessage } = self;
+            const released = new Promise((resolve) => (self.release = resolve));
+            self.postMessage = (...args) =>
+                released.then(() => setTimeout(postMessage, 60, ...args));
+        });
+    }
     await app.tap('Save');
     const button = centreOf(await app.button('Save to Photos').boundingBox());
     await app.fingers.drag([button]);
     await app.fingers.drag([button]);
+    for (const worker of page.workers()) await worker.evaluate(() => self.release());
     await expect(page.getByRole('alert')).toBeVisible();
     await expect(page.getByRole('alert')).toBeHidden();
 

@@ -19,7 +19,7 @@ function failReadBacks({ after, count }) {
 test('wherever drawing fails for a while, the picture and Save come right without a word', async () => {
     const jpeg = await mottled(SIZE.width, SIZE.height, 'drawing');
     const straight = await paintedDraft(jpeg, strokes);
-    const saved = digest(await (await reopen(straight.id)).session.render(() => {}));
+    const saved = digest(await (await reopen(straight.id)).session.startExport().jpeg);
 
     const outage = fc.record({ after: fc.nat(20), count: fc.integer({ min: 1, max: 6 }) });
     const property = fc.asyncProperty(outage, async (failing) => {
@@ -31,7 +31,7 @@ test('wherever drawing fails for a while, the picture and Save come right withou
             editor.paint(stroke);
             for (let turn = 0; turn < 4; turn++) await nextTurn();
         }
-        expect(digest(await editor.session.render(() => {}))).toBe(saved);
+        expect(digest(await editor.session.startExport().jpeg)).toBe(saved);
         expect([hasFailed(), editor.faults]).toEqual([true, []]);
         await editor.leave();
 
@@ -58,7 +58,7 @@ describe('on a red photo', () => {
         tablet.failsToDraw = () => true;
         [dot, ...strokes.slice(0, 3)].forEach(editor.paint);
         await expect(editor.settled()).rejects.toThrow('graphics processor is not responding');
-        await expect(editor.session.render(() => {})).rejects.toThrow('not responding');
+        await expect(editor.session.startExport().jpeg).rejects.toThrow('not responding');
         editor.paint(dot);
         expect(editor.position()).toEqual({ cursor: 5, strokeCount: 5 });
 

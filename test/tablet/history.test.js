@@ -126,13 +126,23 @@ describe('with 22 strokes painted', () => {
     });
 
     test('Save straight after a lift holds the stroke', async () => {
-        const render = async () => digest(await editor.session.render(() => {}));
+        const render = async () => digest(await editor.session.startExport().jpeg);
         const without = await render();
         editor.paint(others[0]);
         const atOnce = await render();
         await editor.settled();
         expect(atOnce).toBe(await render());
         expect(atOnce).not.toBe(without);
+    });
+
+    test('a Save that is cancelled stops, and leaves the next one right', async () => {
+        const cancelled = editor.session.startExport();
+        await nextTurn();
+        cancelled.cancel();
+        editor.paint(others[0]);
+        const saved = await editor.session.startExport().jpeg;
+        expect(await cancelled.jpeg).toBeNull();
+        expect(digest(saved)).toBe(digest(await editor.session.startExport().jpeg));
     });
 
     test('Back straight after a lift stores the stroke and its mask', async () => {
