@@ -63,3 +63,20 @@ export function entryPoint(from, to, rect) {
     if (t > Math.min(1, across[1], down[1])) return null;
     return { x: from.x + t * (to.x - from.x), y: from.y + t * (to.y - from.y) };
 }
+
+// A stroke's points cross between threads as one buffer. As objects, each is copied by itself.
+export function packPoints(points) {
+    const packed = new Float64Array(points.length * 2);
+    points.forEach(({ x, y }, i) => {
+        packed[2 * i] = x;
+        packed[2 * i + 1] = y;
+    });
+    return packed;
+}
+
+export function unpackPoints(packed) {
+    return Array.from({ length: packed.length / 2 }, (_, i) => ({
+        x: packed[2 * i],
+        y: packed[2 * i + 1],
+    }));
+}

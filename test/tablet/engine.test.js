@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { createJobs } from '../../src/painting/fullSize/jobs';
+import { packPoints } from '../../src/painting/geometry';
 import { createRaster } from '../../src/painting/gpu/raster';
 import { blankMask, TILE } from '../../src/painting/mask';
 import { createMaskCache } from '../../src/painting/maskCache';
@@ -42,7 +43,8 @@ test('a scribble that covers itself loses nothing by the segments that are left 
 
 test('a long scribble is planned in many steps, and drawn in one', async () => {
     const jobs = await openJobs(256, 256, null);
-    jobs.begin('stroke', [scribble(20_000), START]);
+    const stroke = scribble(20_000);
+    jobs.begin('stroke', [{ ...stroke, points: packPoints(stroke.points) }, START]);
     let steps = 1;
     while (jobs.advance('stroke') < 1) steps++;
     expect(steps).toBeGreaterThan(5);

@@ -1,5 +1,5 @@
 'worklet';
-import { boundsOf } from '../geometry';
+import { boundsOf, unpackPoints } from '../geometry';
 import { createGraphics } from '../gpu/graphics';
 import { strokeTask, WARM_UP_STROKE } from '../gpu/strokeTask';
 import { blankMask, withTiles } from '../mask';
@@ -63,7 +63,8 @@ export function createJobs(Skia, raster) {
     }
 
     const TASKS = {
-        stroke: (stroke, before) => applying(stroke, open.masks.get(before)),
+        stroke: (stroke, before) =>
+            applying({ ...stroke, points: unpackPoints(stroke.points) }, open.masks.get(before)),
         reducePhoto: (frame, size) => reducePhotoTask(graphics, open.photo, frame, size),
         // The changes since another state, or since a blank mask if that is null.
         reduceMask(frame, state, since) {

@@ -1,6 +1,7 @@
 import difference from 'lodash/difference';
 import map from 'lodash/map';
 import minBy from 'lodash/minBy';
+import { packPoints } from '../geometry';
 import { blankMask } from '../mask';
 import { onFileThread } from '../threads/threads';
 import { SNAPSHOT_EVERY } from './storedMasks';
@@ -75,7 +76,8 @@ export function createReplay({ photo, photoThread, history, caches }) {
     async function applySome(position) {
         const [before, state] = [position - 1, position].map(history.stateAt);
         if (applying?.key !== state.key) {
-            applying = { key: state.key, stroke: await history.strokeAt(position), done: 0 };
+            const { points = [], ...rest } = await history.strokeAt(position);
+            applying = { key: state.key, stroke: { ...rest, points: packPoints(points) }, done: 0 };
         }
         const { stroke } = applying;
         if (stroke.mode === 'lost') return passLostStroke(state, before);

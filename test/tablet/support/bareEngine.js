@@ -1,6 +1,7 @@
 // The full-size engine alone: no drafts, no session and no thread.
 import { Skia } from '@shopify/react-native-skia';
 import { createJobs } from '../../../src/painting/fullSize/jobs';
+import { packPoints } from '../../../src/painting/geometry';
 import { createRaster } from '../../../src/painting/gpu/raster';
 import { blankMask } from '../../../src/painting/mask';
 import levelsOf from './levelsOf';
@@ -18,7 +19,7 @@ export default async function openEngine(file) {
     return {
         // Gives the mask after the stroke.
         apply(stroke) {
-            runTask('stroke', stroke, state);
+            runTask('stroke', { ...stroke, points: packPoints(stroke.points) }, state);
             state = { position: state.position + 1, key: state.key + 1 };
             jobs.keepStroke(state, state.position);
             return levelsOf(jobs.readMask(state));
