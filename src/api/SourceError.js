@@ -2,7 +2,7 @@ const MESSAGES = {
     unreachable: 'Facebook can’t be reached. Check your connection and try again.',
     refused: 'Facebook refused the request. Try again in a moment.',
     rateLimited: 'Facebook has had too many requests. Wait a few minutes and try again.',
-    withheld: 'Facebook would not send this photo. Try again, or choose another.',
+    notSent: 'Facebook did not send this photo. Try again, or choose another.',
     gone: 'This is no longer on Facebook, or is hidden from Lonehue.',
     declined: 'Lonehue needs your permission to see your Facebook photos.',
     expired: 'Your Facebook sign-in has expired. Sign in again to see your photos.',

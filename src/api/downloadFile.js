@@ -17,15 +17,16 @@ export default async function downloadFile(url, destPath, { signal, onProgress }
         if (totalBytes > 0) onProgress(bytes / totalBytes);
     }
 
-    const failure = await scratchFiles
-        .download(url, destPath, { signal: transfer.signal, onProgress: noteProgress })
-        .then(
-            (wasSent) => (wasSent ? null : 'withheld'),
-            () => 'unreachable',
-        );
-    abortIfSilent.cancel();
-    if (failure) {
+    try {
+        await scratchFiles.download(url, destPath, {
+            signal: transfer.signal,
+            onProgress: noteProgress,
+        });
+    } catch {
         scratchFiles.remove(destPath);
-        throw new SourceError(failure);
+        // The link has only just come from Facebook, so only silence points to the connection.
+        throw new SourceError(transfer.signal.aborted ? 'unreachable' : 'notSent');
+    } finally {
+        abortIfSilent.cancel();
     }
 }

@@ -75,7 +75,7 @@ export default {
             signal: options.signal,
         });
         const photo = toPhoto(record, albumId);
-        if (!photo) throw new SourceError('withheld');
+        if (!photo) throw new SourceError('notSent');
         await downloadFile(photo.url, destPath, options);
     },
 };

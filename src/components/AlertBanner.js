@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../hooks/useAnnouncement';
+import useIsNarrow from '../hooks/useIsNarrow';
 import { common, palette } from '../styles/theme';
 import FilledButton from './FilledButton';
 import Icon from './Icon';
@@ -7,9 +8,10 @@ import Words from './Words';
 
 export default function AlertBanner({ message, onRetry }) {
     useAnnouncement(message);
+    const isCrowded = useIsNarrow() && Boolean(onRetry);
     return (
         <View role="alert" style={styles.banner}>
-            <Icon name="alert-circle" color={palette.white} />
+            {!isCrowded && <Icon name="alert-circle" color={palette.white} />}
             <Words color={palette.white} style={common.fill}>
                 {message}
             </Words>
@@ -23,7 +25,7 @@ const styles = StyleSheet.create({
         ...common.row,
         gap: 12,
         paddingVertical: 10,
-        paddingHorizontal: 24,
+        paddingHorizontal: 20,
         backgroundColor: palette.danger,
     },
 });

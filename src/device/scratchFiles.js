@@ -29,17 +29,12 @@ export default {
         file.parentDirectory.create({ idempotent: true });
         return file.uri;
     },
-    // Resolves to false if the server answers with an error. `onProgress` gets the bytes so far,
-    // and their total if it is known.
+    // `onProgress` gets the bytes so far, and their total if it is known.
     download: (url, uri, { signal, onProgress }) =>
         File.downloadFileAsync(url, new File(uri), {
             signal,
             onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
-        }).then(
-            () => true,
-            // Only its wording tells a refusal from a failed connection.
-            (error) => (/response has status/.test(error.message) ? false : Promise.reject(error)),
-        ),
+        }),
     remove: (uri) => removeIfPresent(new File(uri)),
     clearLeftovers: once(() =>
         FOLDERS.forEach((name) => removeIfPresent(new Directory(Paths.cache, name))),

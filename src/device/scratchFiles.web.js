@@ -17,14 +17,12 @@ export default {
     read: (uri) => bytesOf(blobs.get(uri)),
     readStart: (uri, length) => bytesOf(blobs.get(uri).slice(0, length)),
     async download(url, uri, { signal, onProgress }) {
-        const { status, data } = await axios.get(url, {
+        const { data } = await axios.get(url, {
             responseType: 'blob',
-            validateStatus: null,
             signal,
             onDownloadProgress: ({ loaded, total }) => onProgress(loaded, total),
         });
-        if (status === 200) blobs.set(uri, data);
-        return blobs.has(uri);
+        blobs.set(uri, data);
     },
     remove: (uri) => blobs.delete(uri),
     // They live in memory, so none outlasts the page.

@@ -21,7 +21,7 @@ export default function HomeScreen({ navigation }) {
     const { drafts, hasFailed, refresh } = useDrafts();
     const libraryImport = useLibraryImport();
     const openMenu = useDraftMenu(refresh);
-    useThumbnailRepair({ drafts, refresh, isImporting: Boolean(libraryImport.status) });
+    useThumbnailRepair({ drafts, isImporting: Boolean(libraryImport.status) });
     const today = useToday();
     const isEmpty = drafts?.length === 0;
     // Only the first of two quick taps leaves Home: one photo can be open at a time.

@@ -157,7 +157,7 @@ test('a refused link and a failed page share one banner, which blames no connect
     await openAlbum(app);
     await page.route('**/red-balloon*', (route) => route.fulfill({ status: 403 }));
     await app.tap('Photo 1');
-    await expect(page.getByRole('alert')).toContainText('Facebook would not send this photo');
+    await expect(page.getByRole('alert')).toContainText('Facebook did not send this photo');
 
     await app.setPhotoSourceMode('refused');
     await app.scrollTo(app.button('Photo 19'));

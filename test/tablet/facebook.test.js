@@ -233,9 +233,9 @@ describe('a download', () => {
     });
 
     test.each([
-        ['is cut short', 'unreachable', (response) => begin(response, () => response.destroy())],
+        ['is cut short', 'notSent', (response) => begin(response, () => response.destroy())],
         ['stalls', 'unreachable', (response) => begin(response)],
-        ['is refused', 'withheld', (response) => response.writeHead(403).end('Expired')],
+        ['is refused', 'notSent', (response) => response.writeHead(403).end('Expired')],
     ])('that %s is %s, and leaves nothing', async (what, kind, route) => {
         if (what === 'stalls') shortenTimeout();
         routes['/cdn/960.jpg'] = route;

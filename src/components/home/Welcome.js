@@ -15,6 +15,7 @@ export default function Welcome() {
     const { width, height } = useWindowDimensions();
     const isCompact = useIsNarrow() || height < 600;
     const isSideBySide = width > height;
+    const heightBeside = Math.min(480, height * (isCompact ? 0.34 : 0.54));
 
     return (
         <ScrollView
@@ -30,7 +31,7 @@ export default function Welcome() {
                 style={[
                     styles.frame,
                     isSideBySide
-                        ? { height: Math.min(480, height * (isCompact ? 0.34 : 0.54)) }
+                        ? { height: heightBeside, maxWidth: heightBeside * 1.45 }
                         : { width: '100%', maxHeight: Math.min(480, width * 0.75) },
                 ]}
             >
