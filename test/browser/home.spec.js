@@ -10,12 +10,12 @@ const HOUR_MS = 3_600_000;
 async function buryDraft(app) {
     await app.importPhoto(await sceneJpeg(), 'Buried.jpg');
     await app.back();
-    const record = await app.newestRecord();
+    const record = await app.closedRecord();
     await seedCopies(app.page, record, 60);
-    const updatedAt = new Date(Date.parse(record.updatedAt) - 30.5 * HOUR_MS).toISOString();
-    await writeRecords(app.page, { [`draft:${record.id}`]: { ...record, updatedAt } });
+    const editOrder = record.editOrder - 30.5 * HOUR_MS;
+    await writeRecords(app.page, { [`draft:${record.id}`]: { ...record, editOrder } });
     await app.page.reload();
-    await app.atHome();
+    await expect(app.tiles.first()).toContainText('Copy 1');
     const tile = app.page.getByRole('button', { name: /^Draft: Buried/ });
     await app.scrollTo(tile);
     return tile;
@@ -64,7 +64,7 @@ test('after Back, the edited draft is in view at the top', async ({ app }) => {
 test('"today" becomes "yesterday" at midnight', async ({ app, page }) => {
     await app.importPhoto(await sceneJpeg());
     await app.back();
-    const edited = new Date((await app.newestRecord()).updatedAt);
+    const edited = new Date((await app.closedRecord()).updatedAt);
     await page.clock.setFixedTime(new Date(edited).setHours(23, 59));
     await expect(app.tiles).toContainText('Edited today');
     await page.clock.setFixedTime(new Date(edited).setHours(24, 1));
@@ -79,7 +79,7 @@ test('at 375 points the longest time fits on one line, and the hint shows', asyn
     await app.importPhoto(await sceneJpeg());
     await app.back();
     const updatedAt = new Date(2024, 4, 20, 23, 48).toISOString();
-    await seedCopies(page, { ...(await app.newestRecord()), updatedAt }, 1);
+    await seedCopies(page, { ...(await app.closedRecord()), updatedAt }, 1);
     await page.reload();
     const time = page.getByText('May 20, 2024, 10:48 PM');
     expect((await time.boundingBox()).height).toBe(18);

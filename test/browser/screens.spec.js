@@ -65,7 +65,7 @@ for (const viewport of SIZES) {
             await app.enterEditor();
             await app.paint(SCENE.car);
             await app.back();
-            await seedCopies(page, await app.newestRecord(), 3);
+            await seedCopies(page, await app.closedRecord(), 3);
             await writeRecords(page, { 'draft:damaged': {}, 'draft:newer': { version: 2 } });
             await page.reload();
             await inspect(page, 'home-full', 'Damaged draft');

@@ -94,6 +94,14 @@ export default class Lonehue {
         return records.sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
     }
 
+    // A draft stores its thumbnail as it closes, which goes on after Home shows.
+    async closedRecord() {
+        const { id } = await this.newestRecord();
+        const locks = () => this.page.evaluate(() => navigator.locks.query().then(JSON.stringify));
+        await expect.poll(locks).not.toContain(id);
+        return this.newestRecord();
+    }
+
     // Every key and file that belongs to a draft.
     async storedNames() {
         const keys = Object.keys(await readRecords(this.page)).filter((key) => key.includes(':'));
