@@ -10,22 +10,24 @@ const PLACES = 90;
 
 const LEAST_HUE_LIMIT = 8;
 const MOST_HUE_LIMIT = 66;
-const USUAL_HUE_LIMIT = 26;
+const USUAL_HUE_LIMIT = 25;
 const HUE_LIMIT_PER_WIDTH = 0.4;
-const HUE_PULL = 0.25;
+const HUE_PULL = 0.12;
 const HUE_SPILL_COST = 2.2;
 const HUE_SPLIT_COST = 8;
 const HUE_BLUR = 2;
 
-const FLOOR_SHARE = 0.45;
-const FLOOR_DROP_PER_SPREAD = 3.5;
+const FLOOR_SHARE = 0.43;
+const FLOOR_DROP_PER_SPREAD = 4;
 const MOST_FLOOR_SHARE = 0.65;
 
 const LEAST_TOLERANCE = 15;
 // A pale target is near every other pale color, so its usual tolerance is lower.
 const TOLERANCE_PER_CHROMA = 0.7;
 const MOST_USUAL_TOLERANCE = 55;
-const TOLERANCE_PULL = 0.2;
+const TOLERANCE_PULL_DOWN = 0.25;
+// Weak, or it would press up to a dull background, whose noise would speckle.
+const TOLERANCE_PULL_UP = 0.02;
 const TOLERANCE_SPLIT_COST = 1;
 const TOLERANCE_BLUR = 2;
 // A spill of another color costs double at this chroma.
@@ -42,7 +44,7 @@ function scatter(values, blur) {
 // The whole number from `least` to `most` that takes in the greatest worth. `gather(add)` calls
 // `add(place, worth, weight)` for each sample. A limit pays for the weight that it cuts through,
 // and for straying from the usual one, which decides where the photo does not.
-function bestLimit({ least, most, usual, pull, splitCost, blur }, gather) {
+function bestLimit({ least, most, usual, pullUp, pullDown, splitCost, blur }, gather) {
     const sums = [new Float64Array(PLACES + 1), new Float64Array(PLACES + 1)];
     gather((place, worth, weight) => {
         if (place < 0 || place > PLACES) return;
@@ -55,6 +57,7 @@ function bestLimit({ least, most, usual, pull, splitCost, blur }, gather) {
     for (let limit = least, taken = 0; limit <= most; limit++) {
         taken += worths[limit];
         const stray = (limit - usual) / (most - least);
+        const pull = stray < 0 ? pullUp : pullDown;
         const score = taken - weights[limit] * splitCost - pull * stray * stray;
         if (score > best.score) best = { limit, score };
     }
@@ -70,7 +73,8 @@ export function fitShades(subject, target) {
             least: LEAST_HUE_LIMIT,
             most: MOST_HUE_LIMIT,
             usual: USUAL_HUE_LIMIT + subject.width * HUE_LIMIT_PER_WIDTH + subject.turn * side,
-            pull: HUE_PULL * subject.weight,
+            pullUp: HUE_PULL * subject.weight,
+            pullDown: HUE_PULL * subject.weight,
             splitCost: HUE_SPLIT_COST,
             blur: HUE_BLUR,
         };
@@ -94,7 +98,8 @@ export function fitTolerance(subject, target) {
             LEAST_TOLERANCE + target.chroma * TOLERANCE_PER_CHROMA,
             MOST_USUAL_TOLERANCE,
         ),
-        pull: TOLERANCE_PULL * subject.weight,
+        pullUp: TOLERANCE_PULL_UP * subject.weight,
+        pullDown: TOLERANCE_PULL_DOWN * subject.weight,
         splitCost: TOLERANCE_SPLIT_COST,
         blur: TOLERANCE_BLUR,
     };

@@ -11,29 +11,30 @@ const CELLS_PER_STEP = 1.3;
 
 // A change from step to step is in degrees of hue. One of lightness or chroma is converted to
 // those, from its share of the chroma.
-const DEGREES_PER_SHARE = 65;
+const DEGREES_PER_SHARE = 80;
 const ADDED_CHROMA = 5;
-const CHANGE_IN_SHADING = 14;
-const CHANGE_PER_EDGE = 20;
+const CHANGE_IN_SHADING = 13;
+const CHANGE_PER_EDGE = 24;
 
 const LEAST_LINK = 0.05;
 const FARTHEST_LINKED_TURN = 45;
-const SAMPLES_IN_A_GUESS = 16;
+const SAMPLES_IN_A_GUESS = 14;
 const GUESSED_HUE_SPREAD = 5;
 const LEAST_CHROMA_SHARE = 0.8;
 const TYPICAL_CHROMA = 45;
-const WIDTH_PER_SPREAD = 8.5;
+const WIDTH_PER_SPREAD = 9;
 const NARROWEST_WIDTH = 10;
-const WIDEST_WIDTH = 62;
+const WIDEST_WIDTH = 65;
 const RED_HUE = 30;
 const YELLOW_GREEN_NARROWING = 0.5;
-const LEAN_FROM_GREEN = 0.2;
+const LEAN_FROM_GREEN = 0.3;
+const BLUE_CHROMA_DROP = 0.5;
 const LEAST_REACH = 3;
 const REACH_PER_LINKED_STEP = 5;
 
 // A hue that is one width off counts as a doubt of 1.
-const DOUBT_OF_GREY = 1.55;
-const DOUBT_OF_LAST_STEP = 0.55;
+const DOUBT_OF_GREY = 1.4;
+const DOUBT_OF_LAST_STEP = 0.5;
 
 // Walks outward from the touch. A sample's `link` falls from 1 as its ray crosses edges.
 function castRays({ columns, rows, cells }, origin, target) {
@@ -93,7 +94,8 @@ function describeLinked(samples, target) {
     return {
         turn: turn - width * LEAN_FROM_GREEN * Math.max(0, yellowGreen),
         width,
-        chroma,
+        // A pale blue is still sky, whereas a pale red is skin or sand.
+        chroma: chroma * (1 + BLUE_CHROMA_DROP * Math.min(0, yellowGreen)),
         chromaSpread: mean(0, ({ cell }) => Math.abs(cell.chroma / chroma - 1)),
         reach: LEAST_REACH + REACH_PER_LINKED_STEP * mean(0, ({ step }) => step),
     };
