@@ -18,7 +18,7 @@ const count = (name, change) => editing.set({ [name]: editing.get()[name] + chan
 // `load` gives { photo, journal }, and anything else of use to the screen.
 async function openForEditing(id, load) {
     let giveWay = null;
-    const wanted = new Promise((resolve) => (giveWay = resolve));
+    const wanted = new Promise((resolve) => (giveWay = () => resolve(true)));
     let unlock = async () => {};
     const release = () => unlock().finally(() => count('openPhotos', -1));
     count('openPhotos', 1);
@@ -29,9 +29,10 @@ async function openForEditing(id, load) {
 
         // The caches go on being written, but only until something else needs a turn.
         async function close() {
-            await Promise.race([wanted, session.storeCaches()]);
+            const gaveWay = await Promise.race([wanted, session.storeCaches().then(() => false)]);
             session.close();
             await loaded.journal.close();
+            return { gaveWay };
         }
 
         return { ...loaded, session, close: () => close().finally(release) };

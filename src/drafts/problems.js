@@ -69,7 +69,7 @@ export const lostCursor = () =>
 export const lostHistory = (count) =>
     new Problem(
         'Some of this draft’s undo history was lost',
-        `${someStrokes(count)} could not be read. Your picture was kept, but Undo will skip those steps.`,
+        `${someStrokes(count)} could not be read. Your picture was kept, but Undo can only take them back all at once.`,
     );
 
 export const lostPainting = (count) =>

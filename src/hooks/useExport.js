@@ -7,6 +7,7 @@ import pictureName from '../utilities/pictureName';
 import Problem from '../utilities/Problem';
 import useNotices from './useNotices';
 import useOneAtATime from './useOneAtATime';
+import useStore from './useStore';
 
 const PROGRESS_MS = 250;
 
@@ -38,20 +39,21 @@ export default function useExport({ session, title, shareRef, onClose }) {
     const [progress, setProgress] = useState(null);
     const { ask, toast, explain } = useNotices();
     const runAlone = useOneAtATime();
+    const history = useStore(session.history);
     const started = useRef(null);
 
-    // The picture is made while the user chooses what to do with it.
+    // The picture is made while the user chooses what to do with it. A held Undo can still be
+    // changing it.
     useEffect(() => {
         started.current = session.startExport();
         return started.current.cancel;
-    }, [session]);
+    }, [session, history]);
 
-    function render() {
+    async function render() {
         const { jpeg, progress: made } = started.current;
         // Each new frame of the bar takes the GPU away from the picture.
-        return jpeg.finally(
-            made.subscribe(throttle(() => setProgress(made.get().done), PROGRESS_MS)),
-        );
+        const stop = made.subscribe(throttle(() => setProgress(made.get().done), PROGRESS_MS));
+        return (await jpeg.finally(stop)) ?? session.startExport().jpeg;
     }
 
     async function saveAs(name) {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 import { editing, openDraft } from '../drafts/openDraft';
 import useStore from './useStore';
 
@@ -10,6 +11,12 @@ export default function useThumbnailRepair({ drafts, isImporting }) {
     const isFocused = useIsFocused();
     const tried = useRef(new Set());
 
+    // A tablet captures nothing in the background.
+    useEffect(() => {
+        const subscription = AppState.addEventListener('change', () => tried.current.clear());
+        return () => subscription.remove();
+    }, []);
+
     useEffect(() => {
         if (!isFocused) tried.current.clear();
         if (!isFocused || isImporting || openPhotos > 0) return;
@@ -18,6 +25,7 @@ export default function useThumbnailRepair({ drafts, isImporting }) {
         tried.current.add(draft.id);
         openDraft(draft.id)
             .then(({ close }) => close())
+            .then(({ gaveWay }) => gaveWay && tried.current.delete(draft.id))
             // A draft that cannot be opened says why when the user taps it.
             .catch(() => {});
     }, [drafts, isFocused, isImporting, openPhotos]);

@@ -95,6 +95,19 @@ describe('on a red photo', () => {
         expect(chroma((await editor.screen()).at(dot.points[0]))).toBeGreaterThan(150);
     });
 
+    test('a frame that cannot be made is reported, and not passed off as the present state', async () => {
+        const { Skia } = require('@shopify/react-native-skia');
+        const recorder = jest.spyOn(Skia, 'PictureRecorder').mockReturnValue(null);
+        editor.paint(dot);
+        for (let frame = 0; frame < 5; frame++) await editor.screen().catch(() => {});
+        await expect(editor.settled()).rejects.toThrow();
+
+        recorder.mockRestore();
+        editor.session.catchUp();
+        await editor.settled();
+        expect(chroma((await editor.screen()).at(dot.points[0]))).toBeGreaterThan(150);
+    });
+
     test('a stroke whose live preview fails shows after the lift', async () => {
         tablet.failsToDraw = () => true;
         const lift = editor.trace(dot);

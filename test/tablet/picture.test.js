@@ -63,6 +63,19 @@ test('under the finger, Smart shows only the touched color, and that stays after
     expect(await onScreen(editor)).toEqual([2, 3, 4]);
 });
 
+test('a lift while zoomed in repaints nothing', async () => {
+    const { editor } = await openWith([]);
+    editor.session.input.zoomAt(spot(25), 4);
+    await editor.settled();
+    const lift = editor.trace(stroke('color', spot(0), spot(49)));
+    const underFinger = await onScreen(editor);
+    tablet.skiaCounts.readBacks = 0;
+    lift();
+    expect(tablet.skiaCounts.readBacks).toBe(0);
+    expect(await onScreen(editor)).toEqual(underFinger);
+    expect(underFinger).toContain(49);
+});
+
 test('a Smart drag that starts off the photo takes its color where it enters', async () => {
     const { editor } = await openWith([]);
     editor.paint(stroke('smart', { x: 215, y: 10 }, spot(0)));

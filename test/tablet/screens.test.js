@@ -58,14 +58,16 @@ test('Back captures a thumbnail of the whole photo, and swipe-back is off', asyn
     });
 });
 
-test('no GPU work starts in the background, and Save finishes on return', async () => {
+test('Save goes on in the background, but on iOS its GPU work waits for the return', async () => {
     await pickAndPaint(app);
-    await app.press('Save');
     await app.setAppState('background');
+    await app.press('Save');
     await app.press('Save to Photos');
-    await app.wait(1000);
-    expect(tablet.library).toEqual([]);
-    await app.setAppState('active');
+    if (require('react-native').Platform.OS === 'ios') {
+        await app.wait(1000);
+        expect(tablet.library).toEqual([]);
+        await app.setAppState('active');
+    }
     await app.sees('Saved to Photos');
 });
 

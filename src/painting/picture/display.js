@@ -71,7 +71,7 @@ export function createDisplay(photo, viewport) {
         overview: () => previews.overview,
         hasPicture: () => all().length > 0 || thumbnail !== null,
         // Exactly or not.
-        shows: (state) => !missingPreview() && all().every((preview) => preview.maskAt(state)),
+        shows: (state) => !missingPreview() && inSight().every((preview) => preview.maskAt(state)),
         showsExactly: (state) => !missingPreview() && !previewBehind(state),
         install(preview) {
             dropThumbnail();
@@ -95,7 +95,7 @@ export function createDisplay(photo, viewport) {
         },
         // What the finger painted on one state stands in for the next.
         keepStroke(stroke, from, to) {
-            all().forEach((preview) => {
+            inSight().forEach((preview) => {
                 const before = preview.maskAt(from);
                 if (before) preview.put(to, preview.withStroke(before, stroke));
             });
@@ -117,7 +117,7 @@ export function createDisplay(photo, viewport) {
             drawn = { screen, placement, layers };
             return { drawing, changed };
         },
-        dispose() {
+        clear() {
             dropThumbnail();
             replace('overview', null);
             replace('detail', null);

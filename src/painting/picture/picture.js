@@ -55,6 +55,7 @@ export function createPicture({ photo, history, viewport, caches }) {
         try {
             return display.nextFrame({ ...shown, state: history.current() });
         } catch (error) {
+            display.clear();
             rebuild(updater, error);
             return null;
         }
@@ -150,7 +151,7 @@ export function createPicture({ photo, history, viewport, caches }) {
             unsubscribe();
             restSoon.cancel();
             stop(new Error('The photo is closed.'));
-            display.dispose();
+            display.clear();
             update();
         },
     };

@@ -30,6 +30,7 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
     const lookAhead = createLookAhead(history);
     const running = new Set();
     let untried = new Set();
+    let hasTriedThumbnail = false;
 
     function nextMaskStep(state, work) {
         // Or the masks could be evicted before they are stored.
@@ -62,8 +63,11 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
     }
 
     function nextThumbnail(state, work) {
-        const canDraw = display.overview()?.maskAt(state);
-        return work.storesCaches && canDraw && untried.delete('thumbnail') && storeThumbnail(state);
+        // The first waits for no pause, so that a draft has one from its import on.
+        const isDue =
+            (work.storesCaches || !hasTriedThumbnail) && display.overview()?.maskAt(state);
+        hasTriedThumbnail ||= Boolean(isDue);
+        return isDue && untried.delete('thumbnail') && storeThumbnail(state);
     }
 
     // One step of each kind runs at a time. `nextStep` starts it, if there is any to take.

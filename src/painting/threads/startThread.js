@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { createJobs } from '../fullSize/jobs';
 import { createRaster } from '../gpu/raster';
@@ -38,6 +38,6 @@ export default function startThread(name) {
     const runtime = createWorkletRuntime({ name, enableEventLoop: false });
     return (job, ...args) => {
         const run = () => runOnRuntimeAsync(runtime, runJob, job, args);
-        return GPU_JOBS.includes(job) ? inForeground(run) : run();
+        return Platform.OS === 'ios' && GPU_JOBS.includes(job) ? inForeground(run) : run();
     };
 }

@@ -15,8 +15,19 @@ export const draftFile = (id, start) =>
 
 export { until };
 
+const sessions = [];
+
+// A killed app's timers go with it.
+function killApp() {
+    tablet.kill();
+    sessions.splice(0).forEach((session) => session.close());
+}
+
+afterAll(killApp);
+
 function editorFor(draft, { onPhotoThread }) {
     const { session } = draft;
+    sessions.push(session);
     const { touches } = session.input;
     const faults = [];
     const { encodeDrawing } = require('./drawings');
@@ -58,7 +69,7 @@ function editorFor(draft, { onPhotoThread }) {
         },
         position: session.history.get,
         // Draws a frame, as PictureView does, and gives what the screen then shows.
-        screen() {
+        async screen() {
             const frame = nextFrame();
             if (frame) shown = encodeDrawing(frame.drawing, session.photo);
             return decode(Buffer.from(shown));
@@ -73,6 +84,7 @@ function editorFor(draft, { onPhotoThread }) {
 
 // Kills the running app, if any, and starts a new one.
 export function startApp() {
+    killApp();
     tablet.restart();
     jest.resetModules();
     const { AppState } = require('react-native');
