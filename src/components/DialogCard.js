@@ -1,14 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { common, palette } from '../styles/theme';
 import Overlay from './Overlay';
 import Words from './Words';
 
 export default function DialogCard({ title, children, ...dismissal }) {
+    const { top, bottom } = useSafeAreaInsets();
     useAnnouncement(title);
     return (
         <Overlay label={title} style={styles.layer} {...dismissal}>
-            <View style={styles.bands}>
+            <View style={[styles.bands, { marginTop: top, marginBottom: bottom }]}>
                 <ScrollView
                     style={styles.stripes}
                     contentContainerStyle={styles.content}
@@ -25,12 +27,12 @@ export default function DialogCard({ title, children, ...dismissal }) {
 }
 
 const styles = StyleSheet.create({
-    layer: { ...common.centred, padding: 24 },
+    layer: { ...common.centred, padding: 12 },
     bands: {
         ...common.overCanvas,
         width: '100%',
         maxWidth: 460,
-        maxHeight: '90%',
+        flexShrink: 1,
         paddingVertical: 18,
         borderRadius: 10,
         backgroundColor: palette.violet,

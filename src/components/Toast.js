@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useAnnouncement from '../hooks/useAnnouncement';
-import useIsNarrow from '../hooks/useIsNarrow';
+import useToolbarFit from '../hooks/useToolbarFit';
 import { common, palette } from '../styles/theme';
 import Words from './Words';
 
 // Just under the toolbar, near the buttons that it answers and clear of the tutorial's card.
 export default function Toast({ message }) {
     useAnnouncement(message);
-    const top = useSafeAreaInsets().top + (useIsNarrow() ? 134 : 94);
+    const top = useSafeAreaInsets().top + (useToolbarFit().isOneRow ? 94 : 134);
     return (
         <View style={[styles.layer, { top }]}>
             <View role="alert" style={styles.toast}>

@@ -12,18 +12,10 @@ function arc(fromRadius, toRadius, fromDegrees, toDegrees) {
     });
 }
 
-const FLOWER = times(8, (i) => ({ x: 770 + i * 72, y: 740 - i * 34 }));
+const FLOWER = times(8, (i) => ({ x: 770 + i * 72, y: 720 - i * 38 }));
 const PETALS = arc(335, 400, 39, 135);
 
-const COLOR_PETALS = {
-    mode: 'smart',
-    points: [
-        ...PETALS,
-        ...arc(520, 450, 135, -30),
-        ...arc(330, 335, -30, 39),
-        ...arc(215, 280, -30, 135),
-    ],
-};
+const COLOR_PETALS = { mode: 'smart', points: [...PETALS, ...arc(420, 440, 135, -30)] };
 const ERASE_PETALS = { mode: 'erase', points: PETALS.slice(0, 4) };
 
 // A step with a `mode` keeps to it. Its `strokes` are painted first, to give it something to work
@@ -43,7 +35,7 @@ export const TUTORIAL_STEPS = [
     },
     {
         title: 'Lift, then touch a new color',
-        text: 'Start on a petal and drag. If patches stay grey, turn on All shades: it follows a color through light and shadow.',
+        text: 'Start on a petal and drag. With All shades on, in the toolbar, one touch follows a color through light and shadow.',
         mode: 'smart',
         marks: { tool: 'All shades', path: PETALS },
     },
@@ -56,7 +48,7 @@ export const TUTORIAL_STEPS = [
     },
     {
         title: 'Undo',
-        text: 'Tap Undo to take back the last stroke, or hold it to take back many. There is no limit.',
+        text: 'Tap Undo to take back a stroke, or hold it to take back many. There is no limit.',
         strokes: [COLOR_PETALS, ERASE_PETALS],
         unlessPainted: true,
         marks: { tool: 'Undo' },

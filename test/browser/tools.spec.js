@@ -3,8 +3,6 @@ import { centreOf, line } from '../support/Fingers.js';
 import { decode, greyOf, mostChroma, RED, SCENE, sceneJpeg } from '../support/pictures.js';
 import { expect, test } from './fixtures.js';
 
-const PHONES = [375, 320].map((width) => ({ width, height: 667 }));
-
 const carColor = async (app) => (await app.colorsAt(SCENE.car))[0];
 const expectCar = (app, color) =>
     expect(async () => expect(await carColor(app)).toBeColor(color)).toPass();
@@ -22,7 +20,7 @@ test('the toolbar fits from 320 points up, and a change of mode moves nothing', 
                 part.boundingBox(),
             ),
         );
-    for (const size of [...PHONES, { width: 740, height: 1000 }, LANDSCAPE]) {
+    for (const size of [320, 375, 640, 740, 1180].map((width) => ({ width, height: 820 }))) {
         await app.rotate(size);
         await app.chooseMode('Erase');
         await expect(app.switch('All shades')).toBeHidden();
@@ -68,7 +66,7 @@ test.describe('the Brush Panel', () => {
     });
 
     test('shows the dot at its true size on a phone', async ({ app, page }) => {
-        await app.rotate(PHONES[0]);
+        await app.rotate({ width: 375, height: 667 });
         await app.setBrush({ Size: 200, Softness: 0, Hardness: 100 });
         await app.tap('Brush');
         await expect(async () => {

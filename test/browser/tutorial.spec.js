@@ -39,7 +39,7 @@ test.describe('the tutorial', () => {
         await followMarks(app, 'Drag without lifting');
         await app.tap('Next');
 
-        await expect(page.getByText('turn on All shades')).toBeVisible();
+        await expect(page.getByText('With All shades on')).toBeVisible();
         await expect(app.switch('All shades')).not.toHaveCSS('box-shadow', 'none');
         const petal = await followMarks(app, 'Lift, then touch a new color');
         expect(violetness(await colorAt(app, petal))).toBeGreaterThan(20);

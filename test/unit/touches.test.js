@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createTouchReader } from '../../src/painting/input/touches';
 
 const handlers = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn()]));
@@ -105,4 +106,32 @@ describe('a pen', () => {
         touches.down(finger(2, 320), 1000);
         expect(stroke.start).toHaveBeenCalledTimes(strokeCount);
     });
+});
+
+test('whatever lands, strokes and pinches never overlap, and all end with the last lift', () => {
+    const event = fc.record({
+        phase: fc.constantFrom('move', 'move', 'up', 'cancel'),
+        id: fc.nat(3),
+        x: fc.integer({ min: -100, max: 100 }),
+        pause: fc.nat(400),
+    });
+    const isOrderly = (events) => {
+        let calls = '';
+        const note = (letter) => () => (calls += letter);
+        const reader = createTouchReader({
+            stroke: { start: note('('), extend: note('s'), end: note(')') },
+            pinch: { start: note('['), move: note('p'), end: note(']') },
+            isOnPhoto: ({ x }) => x >= 0,
+        });
+        const down = new Set();
+        let time = 0;
+        for (const { phase, id, x, pause } of events) {
+            const action = down.has(id) ? phase : 'down';
+            reader[action]((id === 0 ? pen : finger)(id, x), (time += pause));
+            down[['up', 'cancel'].includes(action) ? 'delete' : 'add'](id);
+        }
+        down.forEach((id) => reader.up(finger(id, 0), time));
+        expect(calls).toMatch(/^(\(s*\)|\[p*\])*$/);
+    };
+    fc.assert(fc.property(fc.array(event, { minLength: 12 }), isOrderly), { seed: 1, numRuns: 2000 });
 });

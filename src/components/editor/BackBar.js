@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useToolbarFit from '../../hooks/useToolbarFit';
 import useWindowControlsRoom from '../../hooks/useWindowControlsRoom';
 import { common, palette } from '../../styles/theme';
 import ToolButton from './ToolButton';
@@ -9,7 +9,7 @@ import ToolButton from './ToolButton';
 export default function BackBar({ onBack, children, secondRow }) {
     const controlsRoom = useWindowControlsRoom();
     // As tall empty as with its tools, so that Back stays put when they arrive.
-    const minHeight = useIsNarrow() ? 0 : 58;
+    const minHeight = useToolbarFit().isCompact ? 54 : 58;
     return (
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
             <View style={[common.row, controlsRoom, { minHeight }]}>
@@ -22,5 +22,5 @@ export default function BackBar({ onBack, children, secondRow }) {
 }
 
 const styles = StyleSheet.create({
-    bar: { padding: 6, gap: 4, backgroundColor: palette.charcoalRaised },
+    bar: { padding: 6, backgroundColor: palette.charcoalRaised },
 });

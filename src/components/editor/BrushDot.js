@@ -7,9 +7,8 @@ import { boundsOf } from '../../painting/geometry';
 import graphics from '../../painting/gpu/mainGraphics';
 import { disposing } from '../../painting/gpu/skiaObjects';
 import { palette } from '../../styles/theme';
-import Words from '../Words';
 
-const HEIGHT = 104;
+const HEIGHT = 120;
 
 function drawDot(canvas, brush, size) {
     const { outer, fade } = brushProfile(brush, 1);
@@ -47,27 +46,10 @@ export default function BrushDot({ brush, width }) {
     return (
         <View role="img" aria-label="Brush preview" style={styles.well}>
             <PictureView ref={view} size={{ width, height: HEIGHT }} />
-            <Words
-                kind="caption"
-                color={palette.silver}
-                maxFontSizeMultiplier={1.3}
-                style={styles.note}
-            >
-                Actual size
-            </Words>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     well: { backgroundColor: palette.charcoal },
-    note: {
-        position: 'absolute',
-        right: 6,
-        bottom: 6,
-        paddingHorizontal: 6,
-        borderRadius: 6,
-        fontSize: 12,
-        backgroundColor: palette.charcoal,
-    },
 });

@@ -9,7 +9,7 @@ import Popover, { POPOVER_WIDTH } from './Popover';
 import ToolSwitch from './ToolSwitch';
 
 const SLIDERS = [
-    { setting: 'sizePx', label: 'Size', unit: ' px' },
+    { setting: 'sizePx', label: 'Size', unit: ' px', hint: 'Shown at actual size' },
     { setting: 'softness', label: 'Softness', hint: 'Spreads the edge' },
     { setting: 'hardness', label: 'Hardness', hint: 'Widens the solid core' },
     { setting: 'opacity', label: 'Opacity', unit: '%' },

@@ -45,6 +45,9 @@ export default function Popover({ label, buttonRef, onClose, children }) {
 
     return (
         <View style={[styles.layer, { paddingLeft: left, paddingBottom: bottom }]}>
+            {button && (
+                <View style={[styles.arrow, { left: button.x + (button.width - ARROW) / 2 }]} />
+            )}
             <View
                 ref={panel}
                 role="dialog"
@@ -57,9 +60,6 @@ export default function Popover({ label, buttonRef, onClose, children }) {
                     {children}
                 </ScrollView>
             </View>
-            {button && (
-                <View style={[styles.arrow, { left: button.x + (button.width - ARROW) / 2 }]} />
-            )}
         </View>
     );
 }
@@ -85,11 +85,8 @@ const styles = StyleSheet.create({
         top: TOP - ARROW / 2 + 1,
         width: ARROW,
         height: ARROW,
-        borderTopWidth: 1,
-        borderLeftWidth: 1,
         borderTopLeftRadius: 3,
-        borderColor: palette.charcoalPressed,
-        backgroundColor: palette.charcoal,
+        backgroundColor: palette.charcoalPressed,
         transform: [{ rotate: '45deg' }],
         pointerEvents: 'none',
     },

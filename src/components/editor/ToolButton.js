@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useToolbarFit from '../../hooks/useToolbarFit';
 import { common, palette, TOUCH_TARGET } from '../../styles/theme';
 import Icon from '../Icon';
 import Words from '../Words';
@@ -18,7 +18,7 @@ export default function ToolButton({
     children,
     ...pressProps
 }) {
-    const isNarrow = useIsNarrow();
+    const { isCompact } = useToolbarFit();
     const color = isLit ? palette.charcoal : palette.white;
 
     // A browser presses only buttons with the space bar.
@@ -36,7 +36,7 @@ export default function ToolButton({
             onKeyDown={pressOnSpace}
             style={({ pressed }) => [
                 styles.button,
-                isNarrow && styles.narrow,
+                isCompact && styles.compact,
                 style,
                 (pressed || isOpen) && styles.pressed,
                 isLit && styles.lit,
@@ -52,7 +52,7 @@ export default function ToolButton({
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
-                style={isNarrow ? styles.narrowLabel : styles.label}
+                style={isCompact ? styles.compactLabel : styles.label}
             >
                 {label}
             </Words>
@@ -70,9 +70,9 @@ const styles = StyleSheet.create({
         borderRadius: 10,
         userSelect: 'none',
     },
-    narrow: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: 4 },
+    compact: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: 4 },
     label: { fontSize: 13 },
-    narrowLabel: { fontSize: 12, lineHeight: 16 },
+    compactLabel: { fontSize: 12, lineHeight: 16 },
     pressed: { backgroundColor: palette.charcoalPressed },
     lit: { backgroundColor: palette.white },
     marked: { boxShadow: `inset 0 0 0 2px ${palette.charcoalRaised}, 0 0 0 3px ${palette.pollen}` },

@@ -1,16 +1,13 @@
-import clamp from 'lodash/clamp';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { changeSettings } from '../../device/settings';
 import useStore from '../../hooks/useStore';
-import useWindowControlsRoom from '../../hooks/useWindowControlsRoom';
+import useToolbarFit from '../../hooks/useToolbarFit';
 import { common, palette } from '../../styles/theme';
 import BackBar from './BackBar';
 import HistoryButton from './HistoryButton';
 import OriginalButton from './OriginalButton';
 import ToolButton from './ToolButton';
 import ToolSwitch from './ToolSwitch';
-
-const ONE_ROW_WIDTH = 740;
 
 const MODES = [
     { mode: 'smart', label: 'Smart', icon: 'auto-fix' },
@@ -86,9 +83,7 @@ function HistoryTools({ session, markedTool }) {
 
 // Brush is near the edge, so that its popover leaves the middle of the photo clear.
 export default function Toolbar({ session, markedTool, brushButton, shareRef, onBack, onExport }) {
-    const { width, fontScale } = useWindowDimensions();
-    const room = width - useWindowControlsRoom().marginStart;
-    const isOneRow = room >= ONE_ROW_WIDTH * clamp(fontScale, 1, 1.1);
+    const { isOneRow } = useToolbarFit();
     const tools = { session, markedTool, brushButton };
     const divider = isOneRow && <View style={styles.divider} />;
 

@@ -9,11 +9,11 @@ import Words from '../Words';
 const WIDTH = { width: '100%', maxWidth: 900 };
 
 export default function TutorialCard({ number, count, title, text, credit, onSkip, onNext }) {
-    const isNarrow = useIsNarrow();
-    const { fontScale } = useWindowDimensions();
+    const screen = useWindowDimensions();
+    const isStacked = useIsNarrow() && screen.height > screen.width;
     useAnnouncement(title);
     // The same height at every step, so that the photo above stays still.
-    const height = (isNarrow ? 200 : 124) * Math.min(fontScale, 1.5);
+    const height = (isStacked ? 200 : 124) * Math.min(screen.fontScale, 1.5);
 
     return (
         <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
@@ -27,7 +27,7 @@ export default function TutorialCard({ number, count, title, text, credit, onSki
                 <View style={styles.track}>
                     <View style={[styles.done, { width: `${(100 * number) / count}%` }]} />
                 </View>
-                <View style={[styles.body, !isNarrow && styles.wide]}>
+                <View style={[styles.body, !isStacked && styles.wide]}>
                     <ScrollView aria-live="polite" contentContainerStyle={styles.text}>
                         <Words kind="heading" role="heading">
                             {title}
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     body: { flex: 1, paddingVertical: 10, paddingHorizontal: 14, gap: 8 },
     wide: { flexDirection: 'row', paddingHorizontal: 24, gap: 24 },
     text: { flexGrow: 1, justifyContent: 'center', gap: 2 },
-    buttons: { ...common.row, gap: 10 },
+    buttons: { ...common.row, justifyContent: 'flex-end', gap: 10 },
 });

@@ -1,11 +1,23 @@
 import upperFirst from 'lodash/upperFirst';
 import { useEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
 import useNotices from '../../hooks/useNotices';
 import useStore from '../../hooks/useStore';
-import { DEFAULT_BRUSH } from '../../painting/brush';
+import { BRUSH_RANGES, DEFAULT_BRUSH } from '../../painting/brush';
 import { TUTORIAL_CREDIT, TUTORIAL_STEPS } from '../../utilities/tutorialSteps';
 import TutorialCard from './TutorialCard';
 import Workspace from './Workspace';
+
+// Wide enough, on any screen, for one sweep to color the flower. The eraser takes back only a part.
+function resetBrush(session, mode) {
+    const { width, height } = Dimensions.get('window');
+    const size = Math.round(Math.min(width, height) / (mode === 'erase' ? 10 : 5));
+    session.setBrush({
+        ...DEFAULT_BRUSH,
+        sizePx: Math.min(size, BRUSH_RANGES.sizePx.max),
+        allShades: session.tools.get().brush.allShades,
+    });
+}
 
 // Leads through the steps. Each starts from what its words promise, whatever came before.
 export default function TutorialWorkspace({ session, onLeave, onFinish }) {
@@ -16,6 +28,7 @@ export default function TutorialWorkspace({ session, onLeave, onFinish }) {
     const { toast } = useNotices();
     const step = TUTORIAL_STEPS[index];
 
+    useEffect(() => resetBrush(session, step.mode), [session, step]);
     useEffect(() => {
         if (!step.mode || mode === step.mode) return;
         session.setMode(step.mode);
@@ -26,10 +39,13 @@ export default function TutorialWorkspace({ session, onLeave, onFinish }) {
         const next = TUTORIAL_STEPS[index + 1];
         if (!next) return onFinish();
         session.resetView();
-        session.setBrush({ ...DEFAULT_BRUSH, allShades: session.tools.get().brush.allShades });
         session.setMode(next.mode ?? mode);
         const hasPainted = session.history.get().cursor > cursorAtStart.current;
-        if (!(next.unlessPainted && hasPainted)) next.strokes?.forEach(session.paint);
+        const strokes = next.unlessPainted && hasPainted ? [] : next.strokes;
+        strokes?.forEach((stroke) => {
+            resetBrush(session, stroke.mode);
+            session.paint(stroke);
+        });
         cursorAtStart.current = session.history.get().cursor;
         setIndex(index + 1);
     }
