@@ -133,5 +133,8 @@ test('whatever lands, strokes and pinches never overlap, and all end with the la
         down.forEach((id) => reader.up(finger(id, 0), time));
         expect(calls).toMatch(/^(\(s*\)|\[p*\])*$/);
     };
-    fc.assert(fc.property(fc.array(event, { minLength: 12 }), isOrderly), { seed: 1, numRuns: 2000 });
+    fc.assert(fc.property(fc.array(event, { minLength: 12 }), isOrderly), {
+        seed: 1,
+        numRuns: 2000,
+    });
 });

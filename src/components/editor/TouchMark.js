@@ -12,8 +12,8 @@ export default function TouchMark({ point, diameter, placement }) {
             transform: [
                 { translateX: x + point.x * scale - diameter / 2 },
                 { translateY: y + point.y * scale - diameter / 2 },
-// Smaller on a small photo, or the marks would hide it.
-{ scale: Math.min(1, 0.3 + 2 * scale) },
+                // Smaller on a small photo, or the marks would hide it.
+                { scale: Math.min(1, 0.3 + 2 * scale) },
             ],
         };
     });

@@ -30,6 +30,7 @@ export function createTouchReader({ stroke, pinch, isOnPhoto }) {
     }
 
     function startStroke(contact, time) {
+        regrip();
         painter = Object.assign(contact, { since: time });
         stroke.start(contact.origin);
     }
