@@ -94,7 +94,7 @@ test.describe('the Brush Panel', () => {
         page,
     }) => {
         await app.tap('Brush');
-        await app.switch('Auto').check();
+        await expect(app.switch('Auto')).toBeChecked();
         const start = centreOf(await page.getByRole('slider', { name: 'Tolerance' }).boundingBox());
         await app.fingers.drag(line(start, { ...start, x: 0 }));
         await expect(app.switch('Auto')).not.toBeChecked();

@@ -32,7 +32,7 @@ test.describe('the tutorial', () => {
         app,
         page,
     }) => {
-        await expect(page.getByText('Photo by John Severns', { exact: true })).toBeVisible();
+        await expect(page.getByText('Photo by John Severns', { exact: true }).last()).toBeVisible();
         const flower = await followMarks(app, 'Touch the subject');
         expect(yellowness(await colorAt(app, flower))).toBeGreaterThan(80);
         await app.tap('Next');
