@@ -13,8 +13,8 @@ import useLibraryImport from '../hooks/useLibraryImport';
 import useThumbnailRepair from '../hooks/useThumbnailRepair';
 import useToday from '../hooks/useToday';
 import { common } from '../styles/theme';
+import { TUTORIAL_CREDIT } from '../utilities/tutorialSteps';
 
-const PHOTO_CREDIT = 'Photo by John Severns';
 const DELETE_HINT = 'Touch and hold a draft to delete it.';
 
 export default function HomeScreen({ navigation }) {
@@ -54,7 +54,7 @@ export default function HomeScreen({ navigation }) {
             {isEmpty && <Welcome />}
             {drafts?.length > 0 && <TileGrid items={drafts} renderTile={renderDraft} hasCaptions />}
             <Footnote
-                note={drafts && (isEmpty ? PHOTO_CREDIT : DELETE_HINT)}
+                note={drafts && (isEmpty ? TUTORIAL_CREDIT : DELETE_HINT)}
                 onShowLicences={() => goTo('Licences')}
             />
             <ActionBar

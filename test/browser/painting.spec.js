@@ -130,18 +130,18 @@ test.describe('on a red photo', () => {
         });
     }
 
-    test('a stroke that misses the photo is not recorded, nor a Smart one that lands beside it', async ({
+    test('a stroke that misses the photo is not recorded, and a Smart one takes its color where it enters', async ({
         app,
     }) => {
         await app.rotate(PORTRAIT);
         await app.settled();
         const above = { x: 600, y: -250 };
-        await app.paint(...line(above, MIDDLE));
         await app.chooseMode('Color brush');
         await app.paint(above, { ...above, x: 900 });
         expect(mostChroma(await app.canvasPicture())).toBe(0);
         await expect(app.button('Undo')).toBeDisabled();
-        await app.paint(above, MIDDLE);
+        await app.chooseMode('Smart');
+        await app.paint(...line(above, MIDDLE));
         expect((await app.colorsAt(MIDDLE))[0]).toBeColor(RED);
     });
 
