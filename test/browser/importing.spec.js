@@ -87,6 +87,12 @@ for (const [kind, make] of Object.entries(CARDS)) {
 test('an animated AVIF gives its first frame', ({ app }) =>
     expectCard(app, fixture('avif-animated.avif')));
 
+test('a turned and mirrored HEIC has its overhanging tiles in place', async ({ app }) => {
+    await app.importPhoto(fixture('heic-turned-grid.heic'));
+    const { data } = await decode(await storedOriginal(app));
+    expect(difference(data, await card().raw().toBuffer()).mean).toBeLessThan(1.5);
+});
+
 test('a PQ HEIC keeps its colors', ({ app }) => expectCard(app, PQ_HEIC.make(), PQ_HEIC.levels));
 
 for (const [kind, make] of Object.entries(HIGHLIGHTS)) {

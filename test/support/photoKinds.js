@@ -79,6 +79,7 @@ export const CARDS = {
     'a HEIC with code points and then a P3 profile': () => fixture('heic-nclx-before-p3-icc.heic'),
     'a HEIC with P3 code points alone': () => fixture('heic-nclx-p3.heic'),
     'an Adobe RGB HEIC': () => fixture('heic-adobe-rgb-icc.heic'),
+    'a HEIC whose profile is on its tiles': () => fixture('heic-turned-grid.heic'),
     'a HEIC with a cut-off video after it': () =>
         Buffer.concat([fixture('heic-nclx-p3.heic'), hex('00100000'), Buffer.from('mpvd...')]),
     'an AVIF branded mif1': () => fixture('avif-brand-mif1.avif'),

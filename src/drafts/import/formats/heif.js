@@ -41,6 +41,9 @@ export function readHeif(bytes) {
     );
     const [width, height] = [4, 8].map((at) => numberAt(bodyOf(properties, 'ispe'), at, 4));
     const profile = readProfile(properties);
+    const isOpaque = !bodiesOf(everyProperty, 'auxC').some((body) =>
+        ALPHA_LABELS.some((label) => hasText(body, label, VERSION_BYTES)),
+    );
 
     // The decoders show what they can of a broken file. Neither codec writes long runs of zeros.
     const isLost = ({ start, end }) =>
@@ -53,8 +56,8 @@ export function readHeif(bytes) {
             ofPicture(readExtents(bodyOf(meta, 'iloc'))).some(isLost),
         profile,
         isDisplayP3: profile !== null && isDisplayP3(profile),
-        isOpaque: !bodiesOf(everyProperty, 'auxC').some((body) =>
-            ALPHA_LABELS.some((label) => hasText(body, label, VERSION_BYTES)),
-        ),
+        isOpaque,
+        // Its tiles side by side are the whole picture, so they can be decoded apart.
+        isPlainGrid: ids.length > 2 && isOpaque && bodiesOf(properties, 'clap').length === 0,
     };
 }
