@@ -16,9 +16,10 @@ import hdrReference from './hdrReference.js';
 const PHOTO = /\.(jpe?g|png|webp|avif|gif|hei[cf])$/i;
 // Ignoring a Display P3 profile is enough to exceed these.
 const MOST_DIFFERENCE = { mean: 1, max: 6 };
-// Tone curves differ by this much. Clipping does too, so white pixels are counted as well.
-const MOST_HDR_DIFFERENCE = { mean: 8, max: 16 };
-const MOST_HDR_WHITE = 0.001;
+// Tone curves differ: Chromium's own is twice this far from the reference. A clipped picture can
+// be nearer, so the share of levels at 255 is held to about the reference's too.
+const MOST_HDR_DIFFERENCE = { mean: 15, max: 30 };
+const MOST_HDR_WHITE = 0.005;
 const JPEG_BLOCK = 16;
 
 // sharp ships without a HEIC decoder, and gives CMYK that has no profile a printer's. It also
