@@ -1,6 +1,5 @@
-import { chroma, flat, jpeg } from '../support/pictures';
-import { tablet } from './doubles/tablet';
-import launchScreens from './support/launchScreens';
+import { chroma } from '../support/pictures';
+import { launchWithRedPhoto } from './support/redPhoto';
 
 const LEFT = { x: 20, y: 50 };
 const RIGHT = { x: 140, y: 50 };
@@ -16,8 +15,7 @@ const coloredAt = async (...points) =>
     (await app.colorsAt(...points)).map((color) => chroma(color) > 100);
 
 beforeEach(async () => {
-    tablet.chosenPhoto = { bytes: await jpeg(flat(160, 100)), fileName: 'IMG_1.JPG' };
-    app = await launchScreens();
+    app = await launchWithRedPhoto();
     await app.press('New from Library');
     await app.press('Not now');
     await app.layOutCanvas();

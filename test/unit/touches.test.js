@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTouchReader } from '../../src/painting/input/touches';
 
 const handlers = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn()]));
