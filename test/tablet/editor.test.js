@@ -1,4 +1,5 @@
 import { chroma } from '../support/pictures';
+import { tablet } from './doubles/tablet';
 import { launchWithRedPhoto } from './support/redPhoto';
 
 const LEFT = { x: 20, y: 50 };
@@ -20,7 +21,16 @@ beforeEach(async () => {
     await app.press('Not now');
     await app.layOutCanvas();
 });
-afterEach(() => app.kill());
+// A thumbnail being captured, or a frame being drawn, would outlive the test.
+afterEach(async () => {
+    const key = [...tablet.values.keys()].find((each) => each.startsWith('draft:'));
+    await app.waitFor(() => {
+        const { thumbnailPosition, cursor } = JSON.parse(tablet.values.get(key));
+        expect(thumbnailPosition).toBe(cursor);
+    });
+    app.kill();
+    await app.wait(50);
+});
 
 test('a cancelled touch leaves no mark, and a pen paints under a hand', async () => {
     await app.finger('down', RIGHT);
