@@ -1,7 +1,7 @@
 'worklet';
 import { boundsOf, unpackPoints } from '../geometry';
 import { createGraphics } from '../gpu/graphics';
-import { strokeTask, WARM_UP_STROKE } from '../gpu/strokeTask';
+import { strokeTask, WARM_UP_STROKES } from '../gpu/strokeTask';
 import { blankMask, withTiles } from '../mask';
 import { createMaskCache } from '../maskCache';
 import { surveyPhoto } from '../smart/survey';
@@ -94,7 +94,7 @@ export function createJobs(Skia, raster) {
         },
         closePhoto,
         warmUp() {
-            applying(WARM_UP_STROKE, blankMask(open.photo)).advance();
+            WARM_UP_STROKES.forEach((stroke) => applying(stroke, blankMask(open.photo)).advance());
             survey();
         },
         chooseTarget: targetAt,

@@ -1,4 +1,5 @@
-import { MATCH_SHADER } from '../smart/match';
+import mapValues from 'lodash/mapValues';
+import { MATCH_SHADERS } from '../smart/match';
 
 // Everything is computed in float: half has only 16 bits on tablets.
 // The shaders that write a mask pack four neighbouring pixels into one RGBA pixel, so that
@@ -7,11 +8,11 @@ import { MATCH_SHADER } from '../smart/match';
 export const SEGMENTS_PER_PASS = 32;
 export const MAX_PREVIEW_REDUCTION = 16;
 
-const stroke = `
+const strokeWith = (matchShader) => `
 uniform shader photo;
 uniform shader before;
 uniform shader soFar;
-${MATCH_SHADER}
+${matchShader}
 
 uniform float outer;
 uniform float fade;
@@ -42,8 +43,10 @@ half4 main(float2 at) {
     float4 xs = floor(at.x) * 4.0 + float4(0.5, 1.5, 2.5, 3.5);
     float y = floor(at.y) + 0.5;
     float4 falloff = saturate((outer - sqrt(squaredDistance(xs, y))) / fade);
-    float4 match = float4(0.0);
-    if (falloff != float4(0.0)) match = matchFour(float2(xs.x, y) + photoOffset);
+    float4 match = float4(1.0);
+    if (matchesColor > 0.0 && falloff != float4(0.0)) {
+        match = matchFour(float2(xs.x, y) + photoOffset);
+    }
     float2 inMasks = at + float2(0.0, maskTop);
     float4 mask = floor(float4(before.eval(inMasks)) * 255.0 + 0.5);
     float4 earlier = float4(soFar.eval(inMasks));
@@ -155,7 +158,7 @@ half4 main(float2 at) {
 }`;
 
 export const SHADERS = {
-    stroke,
+    ...mapValues(MATCH_SHADERS, strokeWith),
     previewPhoto,
     previewMask,
     grey,

@@ -1,6 +1,6 @@
 'worklet';
 import { TILE, tileArea } from '../mask';
-import { matchUniforms } from '../smart/match';
+import { matchFor } from '../smart/match';
 import { renderTiles, sampleTiles } from './packedTiles';
 import { SEGMENTS_PER_PASS } from './shaders';
 import { disposing } from './skiaObjects';
@@ -31,7 +31,8 @@ export function strokeTask(graphics, stroke, sources) {
     const plan = createStrokePlan(stroke, frame);
     const erases = stroke.mode === 'erase';
     const brushUniforms = [plan.outer, plan.fade, stroke.brush.opacity, erases ? 1 : 0];
-    const sharedUniforms = matchUniforms(stroke, frame.scale).concat(brushUniforms);
+    const match = matchFor(stroke, frame.scale);
+    const sharedUniforms = match.uniforms.concat(brushUniforms);
     const tiles = soFar.tiles.slice();
     let nextPoint = firstPoint;
     let reached = null;
@@ -57,7 +58,7 @@ export function strokeTask(graphics, stroke, sources) {
         return {
             tile: tiles[index],
             area: areaReached(segments, plan.outer, rect),
-            makeShader: () => graphics.shader('stroke', uniforms, [photo.shader, ...masks]),
+            makeShader: () => graphics.shader(match.shader, uniforms, [photo.shader, ...masks]),
         };
     }
 
@@ -95,10 +96,14 @@ export function strokeTask(graphics, stroke, sources) {
 }
 
 // A GPU compiles a shader and uploads a photo at their first use, which must not be a touch.
-// This stroke's result is thrown away.
-export const WARM_UP_STROKE = {
+// The results of these strokes, one for each rule's shader, are thrown away.
+export const WARM_UP_STROKES = [
+    null,
+    { rule: 'shades', tolerance: 5, hueBelow: 5, hueAbove: 5, chromaFloor: 0, colorfulness: 0 },
+].map((match) => ({
+    match,
     mode: 'color',
     brush: { sizePx: 5, softness: 0, hardness: 100, opacity: 100 },
     pixelsPerPoint: 1,
     points: [{ x: 0, y: 0 }],
-};
+}));

@@ -17,20 +17,15 @@ export function isKnownMatch(match) {
     );
 }
 
-// In pixels of the full-size photo. A JPEG's color noise comes in grains of two.
+// A JPEG's color noise comes in grains of this many pixels.
 const GRAIN = 2;
 
-// The part of the stroke shader that says how far a pixel is the touched color, from 0 to 1.
-export const MATCH_SHADER = `
+const declare = (names) => names.map((name) => `uniform float ${name};`).join('\n');
+
+const COMMON = `
 uniform float matchesColor;
-uniform float followsShades;
 uniform float grain;
 uniform float3 targetLab;
-uniform float tolerance;
-uniform float hueBelow;
-uniform float hueAbove;
-uniform float chromaFloor;
-uniform float colorfulness;
 
 float3 toLab(float3 srgb) {
     srgb = floor(srgb * 255.0 + 0.5) / 255.0;
@@ -39,7 +34,16 @@ float3 toLab(float3 srgb) {
     float3 root = pow(max(xyz, 0.008856), float3(1.0 / 3.0));
     float3 f = mix(xyz * 7.787037 + 16.0 / 116.0, root, step(0.008856, xyz));
     return float3(116.0 * f.y - 16.0, 500.0 * (f.x - f.y), 200.0 * (f.y - f.z));
-}
+}`;
+
+const DISTANCE = `${declare(RULES.distance)}
+
+float matches(float3 lab) {
+    float3 off = lab - targetLab;
+    return step(dot(off, off), tolerance * tolerance);
+}`;
+
+const SHADES = `${declare(RULES.shades)}
 
 // Green, and how far red and blue are from it, which parts a pixel's tint from its brightness.
 float3 tintAt(float2 at) {
@@ -78,37 +82,43 @@ float matchesGrey(float3 off) {
     return 1.0 - smoothstep(0.5 * radius, 1.5 * radius, length(off * float3(0.25, 1.0, 1.0)));
 }
 
-float matches(float2 at) {
-    float3 srgb;
-    if (grain > 0.0) srgb = withoutNoise(at);
-    else srgb = float3(photo.eval(at).rgb);
-    float3 lab = toLab(srgb);
-    float3 off = lab - targetLab;
-    if (followsShades > 0.0) return mix(matchesGrey(off), matchesHue(lab), colorfulness);
-    return step(dot(off, off), tolerance * tolerance);
+float matches(float3 lab) {
+    return mix(matchesGrey(lab - targetLab), matchesHue(lab), colorfulness);
+}`;
+
+const matchShader = (rule, colorAt) => `${COMMON}
+${rule}
+
+float matchAt(float2 at) {
+    return matches(toLab(${colorAt}));
 }
 
 float4 matchFour(float2 first) {
-    if (matchesColor == 0.0) return float4(1.0);
     float2 next = float2(1.0, 0.0);
-    return float4(matches(first), matches(first + next),
-                  matches(first + 2.0 * next), matches(first + 3.0 * next));
+    return float4(matchAt(first), matchAt(first + next),
+                  matchAt(first + 2.0 * next), matchAt(first + 3.0 * next));
 }`;
 
-// `scale` is that of the photo being painted on. Reducing it by half has already evened out noise.
-export function matchUniforms({ mode, brush, targetLab, match: stored }, scale) {
+// The part of each stroke shader that says how far a pixel is the touched color, from 0 to 1.
+// They are separate because a software GPU pays for both sides of a branch.
+export const MATCH_SHADERS = {
+    stroke: matchShader(DISTANCE, 'photo.eval(at).rgb'),
+    shadesStroke: matchShader(SHADES, 'withoutNoise(at)'),
+    // Reducing a photo has already evened out its noise.
+    reducedShadesStroke: matchShader(SHADES, 'photo.eval(at).rgb'),
+};
+
+// The name of a stroke's shader, on a photo at `scale`, and its first uniforms.
+export function matchFor({ mode, brush, targetLab, match: stored }, scale) {
     'worklet';
     const match = stored ?? { rule: 'distance', tolerance: brush.tolerance };
     if (!isKnownMatch(match)) throw new Error(`Unknown Smart rule: ${match.rule}`);
-    const { tolerance, hueBelow = 0, hueAbove = 0, chromaFloor = 0, colorfulness = 0 } = match;
-    return [
-        mode === 'smart' ? 1 : 0,
-        ...(match.rule === 'shades' ? [1, Math.floor(GRAIN * scale)] : [0, 0]),
-        ...(targetLab ?? [0, 0, 0]),
-        tolerance,
-        hueBelow,
-        hueAbove,
-        chromaFloor,
-        colorfulness,
-    ];
+    const shades = scale < 1 ? 'reducedShadesStroke' : 'shadesStroke';
+    return {
+        shader: match.rule === 'shades' ? shades : 'stroke',
+        uniforms: [mode === 'smart' ? 1 : 0, Math.round(GRAIN * scale)].concat(
+            targetLab ?? [0, 0, 0],
+            RULES[match.rule].map((name) => match[name]),
+        ),
+    };
 }
