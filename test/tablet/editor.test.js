@@ -2,13 +2,6 @@ import { chroma } from '../support/pictures';
 import { tablet } from './doubles/tablet';
 import { launchWithRedPhoto } from './support/redPhoto';
 
-// The library's own mock makes a new value at each render, which would cut a stroke short.
-jest.mock('react-native-reanimated', () => {
-    const mock = require('react-native-reanimated/mock');
-    const { useRef } = require('react');
-    return { ...mock, useSharedValue: (value) => useRef(mock.useSharedValue(value)).current };
-});
-
 const LEFT = { x: 20, y: 50 };
 const RIGHT = { x: 140, y: 50 };
 const STYLUS = 1;

@@ -11,7 +11,12 @@ jest.mock('expo-media-library', () => require('./photos').mediaLibrary);
 jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('expo-sharing', () => require('./photos').sharing);
 jest.mock('react-native-view-shot', () => require('./photos').viewShot);
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The library's own mock makes a new value at each render, which would cut a stroke short.
+jest.mock('react-native-reanimated', () => {
+    const mock = require('react-native-reanimated/mock');
+    const { useRef } = require('react');
+    return { ...mock, useSharedValue: (value) => useRef(mock.useSharedValue(value)).current };
+});
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { PixelRatio, Platform } from 'react-native';
 import sharp from 'sharp';
 import { mountedViews } from './skiaView';
-import { nativeCall, tablet } from './tablet';
+import { nativeCall, tablet, thisProcess } from './tablet';
 
 const { copyToCache } = tablet;
 const readUri = (uri) => fs.readFileSync(fileURLToPath(uri));
@@ -96,6 +96,7 @@ export const viewShot = {
                 .resize(width * scale, height * scale, { fit: 'fill' })
                 .jpeg({ quality: 95 })
                 .toBuffer();
+            if (!thisProcess.isAlive) return null;
             const uri = copyToCache('ReactNative', jpeg);
             return Platform.OS === 'ios' ? fileURLToPath(uri) : uri;
         }),

@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { AppState, PixelRatio, Platform, View } from 'react-native';
 import { scheduleOnUI as onMainThread } from 'react-native-worklets';
+import { thisProcess } from './tablet';
 
 export const mountedViews = [];
 let lastId = 0;
@@ -12,7 +13,10 @@ globalThis.SkiaViewApi = {
         const held = picture.ref.clone();
         // The view draws in a later turn of the main thread, and on iOS not in the background.
         onMainThread(() => {
-            if (Platform.OS === 'ios' && AppState.currentState === 'background')
+            if (
+                !thisProcess.isAlive ||
+                (Platform.OS === 'ios' && AppState.currentState === 'background')
+            )
                 return held.delete();
             view[name]?.delete();
             view[name] = held;
