@@ -50,12 +50,15 @@ test('a notice that offers Settings closes without opening them', async () => {
 test('a Save that is under way is not given up', async () => {
     await pickAndPaint(app);
     await app.press('Save');
-    // It waits there for the GPU.
-    await app.setAppState('background');
+    const { Asset } = require('expo-media-library');
+    const { create } = Asset;
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    Asset.create = (uri) => released.then(() => create(uri));
     await app.press('Save to Photos');
     expect(await app.pressBackButton()).toBe(true);
     expect(app.screen.getByRole('progressbar')).toBeTruthy();
-    await app.setAppState('active');
+    release();
     await app.sees('Saved to Photos');
     expect(isInEditor()).toBe(true);
 });
