@@ -6,7 +6,7 @@ import { removeIfPresent, writeWhole } from './files';
 // Ours, then the folders where the picker and the system decoder leave their copies.
 const FOLDERS = ['scratch', 'ImagePicker', 'ImageManipulator'];
 
-const scratchFile = (name) => new File(Paths.cache, FOLDERS[0], name);
+const scratchFile = (...names) => new File(Paths.cache, FOLDERS[0], ...names);
 
 // Temporary files, named by URI: photos on their way in and pictures on their way out.
 export default {
@@ -20,7 +20,8 @@ export default {
         }
     },
     async write(name, bytes) {
-        const file = scratchFile(name);
+        // In a folder of its own, as a shared picture may still have the same name.
+        const file = scratchFile(randomUUID(), name);
         await writeWhole(file, bytes);
         return file.uri;
     },
