@@ -29,11 +29,12 @@ beforeEach(async () => {
 });
 afterEach(() => app.kill());
 
-test('a stroke’s mask is stored on going to the background, without the usual pause', async () => {
+test('the mask is stored on going to the background, without the usual pause', async () => {
     await app.finger('up', SPOT);
-    await app.colorsAt(SPOT);
-    await app.setAppState('background');
     await waitFor(() => /mask-\d+-1-/.test(record().maskPath));
+    await app.press('Undo');
+    await app.setAppState('background');
+    await waitFor(() => /mask-\d+-0-/.test(record().maskPath));
 });
 
 test('the thumbnail is captured as the app turns inactive, while it can still draw', async () => {
