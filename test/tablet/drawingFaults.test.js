@@ -10,6 +10,8 @@ const strokes = randomStrokes('drawing', 24, SIZE, { largestBrush: 30 });
 const brush = { sizePx: 30, softness: 0, hardness: 100, opacity: 100, tolerance: 30 };
 const dot = { mode: 'color', brush, points: [{ x: 48, y: 24 }] };
 
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+
 function failReadBacks({ after, count }) {
     let seen = 0;
     tablet.failsToDraw = () => ++seen > after && seen <= after + count;

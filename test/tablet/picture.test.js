@@ -63,6 +63,21 @@ test('under the finger, Smart shows only the touched color, and that stays after
     expect(await onScreen(editor)).toEqual([2, 3, 4]);
 });
 
+test('opening takes one try, and leaves no shader to compile under the finger', async () => {
+    const { id } = await paintedDraft(jpeg, dots(1));
+    const warn = jest.spyOn(console, 'warn');
+    const editor = await reopen(id);
+    await editor.session.storeCaches();
+    const compile = jest.spyOn(require('@shopify/react-native-skia').Skia.RuntimeEffect, 'Make');
+    for (const allShades of [false, true]) {
+        const lift = editor.trace({ ...stroke('smart', spot(2)), brush: { ...brush, allShades } });
+        await eventually(() => onScreen(editor), [0, 2]);
+        lift();
+        editor.step(-1);
+    }
+    expect([compile.mock.calls.length, warn.mock.calls]).toEqual([0, []]);
+});
+
 test('a lift while zoomed in repaints nothing', async () => {
     const { editor } = await openWith([]);
     editor.session.input.zoomAt(spot(25), 4);

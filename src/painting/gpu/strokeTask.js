@@ -103,7 +103,7 @@ export const WARM_UP_STROKES = [
 ].map((match) => ({
     match,
     mode: 'color',
-    brush: { sizePx: 5, softness: 0, hardness: 100, opacity: 100 },
+    brush: { sizePx: 5, softness: 0, hardness: 100, opacity: 100, tolerance: 5 },
     pixelsPerPoint: 1,
     points: [{ x: 0, y: 0 }],
 }));

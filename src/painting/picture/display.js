@@ -1,4 +1,3 @@
-import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
 import { boundsOf, unite } from '../geometry';
 import graphics from '../gpu/mainGraphics';
@@ -76,8 +75,8 @@ export function createDisplay(photo, viewport) {
         install(preview) {
             dropThumbnail();
             replace(preview.role, preview);
-            attempt(preview.warmUp);
         },
+        warmUp: () => all().forEach((preview) => preview.warmUp()),
         dropUnwanted() {
             if (viewport.wantedPreviews().length === 1) replace('detail', null);
         },

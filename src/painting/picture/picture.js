@@ -45,6 +45,8 @@ export function createPicture({ photo, history, viewport, caches }) {
 
     function rebuild(failed, error) {
         if (!updater || failed !== updater) return;
+        // Or a programming error would pass for a slow opening.
+        console.warn('The picture is being rebuilt.', error);
         stop(error);
         const delayMs = RETRY_DELAYS_MS[failures++];
         if (delayMs !== undefined) restart(delayMs);

@@ -7,6 +7,7 @@ import { createPreview } from './preview';
 export function createPreviewUpdates({ photoThread, replay, history, display }) {
     // A preview is not shown until it has a mask.
     let unshown = null;
+    let isCold = false;
     let isStopped = false;
 
     async function advance(kind, ...args) {
@@ -34,7 +35,13 @@ export function createPreviewUpdates({ photoThread, replay, history, display }) 
     async function install() {
         display.install(unshown);
         unshown = null;
+        isCold = true;
+    }
+
+    async function warmUp() {
+        isCold = false;
         await photoThread.run('warmUp');
+        display.warmUp();
     }
 
     return {
@@ -46,6 +53,8 @@ export function createPreviewUpdates({ photoThread, replay, history, display }) 
             const behind = wanted ? unshown : display.previewBehind(state);
             return replay.holds(state) ? reduceMask(behind, state) : null;
         },
+        // The step that readies a new preview for the finger, if there is one.
+        stepToWarmUp: () => isCold && warmUp(),
         stop() {
             isStopped = true;
             unshown?.dispose();

@@ -43,7 +43,7 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
     function nextPreviewStep(state, work) {
         if (!display.showsExactly(state)) return work.catchesUp && previews.stepToShow(state);
         const next = work.looksAhead && lookAhead.nextPreview(replay.holds, display.showsExactly);
-        return next && previews.stepToShow(next);
+        return previews.stepToWarmUp() || (next && previews.stepToShow(next));
     }
 
     function nextMaskFile(state, work) {
