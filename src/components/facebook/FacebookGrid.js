@@ -47,6 +47,7 @@ export default function FacebookGrid({
                 // Disabled tiles take no focus, and a keyboard needs some to scroll.
                 tabIndex={isOffline ? 0 : undefined}
                 onEndReached={loadMore}
+                onEndReachedThreshold={1}
                 ListFooterComponent={isLoading && !isOffline ? spinner : null}
                 {...gridProps}
             />
