@@ -105,18 +105,19 @@ half4 main(float2 at) {
 const coloring = `${greying}
 uniform shader mask;
 
-half4 splash(float3 color, float2 at) {
-    return half4(half3(saturate(mix(float3(greyOf(color)), color, float(mask.eval(at).a)))), 1.0);
+float3 splashAt(float2 at) {
+    float3 color = float3(photo.eval(at).rgb);
+    return mix(float3(greyOf(color)), color, float(mask.eval(at).a));
 }`;
 
 const splash = `${coloring}
 half4 main(float2 at) {
-    return splash(photo.eval(at).rgb, at);
+    return half4(half3(splashAt(at)), 1.0);
 }`;
 
 // Catmull-Rom, widened by the reduction: Skia's own cubic is not, and so aliases. Up to a
 // reduction of 2, its middle lobe spans four pixels and each side lobe two, and one linear
-// sample reads a pair. JPEG keeps color at half size, so one sample of the mask is enough.
+// sample reads a pair. The side lobes sharpen brightness alone, as JPEG keeps color at half size.
 const reducedSplash = `${coloring}
 uniform float2 origin;
 uniform float2 reduction;
@@ -139,22 +140,25 @@ float4 placeSamples(float centre, float width, out float4 weights) {
     return pairs + saturate(abs(second) / max(abs(weights), 1e-6));
 }
 
-float3 pair(float2 weights, float2 xs, float2 ys) {
-    return weights.x * photo.eval(float2(xs.x, ys.x)).rgb + weights.y * photo.eval(float2(xs.y, ys.y)).rgb;
-}
-
 half4 main(float2 at) {
     float2 centre = origin + at * reduction;
     float4 across;
     float4 down;
     float4 x = placeSamples(centre.x, reduction.x, across);
     float4 y = placeSamples(centre.y, reduction.y, down);
-    float2 corner = floor(centre + 0.5);
     float2 middle = float2(across.x + across.y, down.x + down.y);
-    float2 sides = float2(across.z + across.w, down.z + down.w);
-    float3 sum = down.x * pair(across.xy, x.xy, y.xx) + down.y * pair(across.xy, x.xy, y.yy)
-        + middle.y * pair(across.zw, x.zw, corner.yy) + middle.x * pair(down.zw, corner.xx, y.zw);
-    return splash(sum / (middle.x * middle.y + dot(middle.yx, sides)), centre);
+    float3 color = down.x * (across.x * splashAt(float2(x.x, y.x)) + across.y * splashAt(float2(x.y, y.x)))
+        + down.y * (across.x * splashAt(float2(x.x, y.y)) + across.y * splashAt(float2(x.y, y.y)));
+    color /= middle.x * middle.y;
+    float2 corner = floor(centre + 0.5);
+    float4 weights = float4(across.zw * middle.y, down.zw * middle.x);
+    float3 sides = weights.x * photo.eval(float2(x.z, corner.y)).rgb
+        + weights.y * photo.eval(float2(x.w, corner.y)).rgb
+        + weights.z * photo.eval(float2(corner.x, y.z)).rgb
+        + weights.w * photo.eval(float2(corner.x, y.w)).rgb;
+    float sideWeight = dot(weights, float4(1.0));
+    color += greyOf(sides - color * sideWeight) / (middle.x * middle.y + sideWeight);
+    return half4(half3(saturate(color)), 1.0);
 }`;
 
 export const SHADERS = {
