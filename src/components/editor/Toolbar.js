@@ -57,7 +57,7 @@ function PaintingTools({ session, markedTool, brushButton, style }) {
 
 function HistoryTools({ session, markedTool }) {
     const { cursor, strokeCount } = useStore(session.history);
-    const { isBusy } = useStore(session.picture);
+    const { isBusy, isOutpaced } = useStore(session.picture);
     return (
         <>
             <HistoryButton
@@ -65,7 +65,7 @@ function HistoryTools({ session, markedTool }) {
                 icon="undo"
                 isMarked={markedTool === 'Undo'}
                 cursor={cursor}
-                isBusy={isBusy}
+                isBusy={isBusy || isOutpaced}
                 disabled={cursor === 0}
                 onStep={session.undo}
             />

@@ -1,6 +1,8 @@
 import { SNAPSHOT_EVERY } from './storedMasks';
 
 const NEIGHBOURS = [-1, 1, -2, -3];
+// A little over one, which leaves the first few steps free for loading a snapshot.
+const STROKES_PER_UNDO = 1.5;
 
 // The states to prepare before the user asks for them, so that Undo and Redo only swap a
 // reference. Each is offered only until it has been made once: a full cache may drop it again.
@@ -26,6 +28,12 @@ export function createLookAhead(history) {
             masks = masks.filter((state) => !isHeld(state));
             return masks[0];
         },
+        // Whether a held Undo, going on now, would run into a mask that is far from made.
+        isOutpaced: (distanceTo) =>
+            masks.some((state) => {
+                const stepsLeft = lastCursor + Math.min(...NEIGHBOURS) - state.position;
+                return stepsLeft > 0 && distanceTo(state) > stepsLeft * STROKES_PER_UNDO;
+            }),
         nextPreview(isHeld, isShown) {
             previews = previews.filter((state) => !isShown(state));
             return previews.find(isHeld);

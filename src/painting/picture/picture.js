@@ -12,7 +12,7 @@ const RETRY_DELAYS_MS = [0, 300, 1500];
 // The picture follows the history, which it can only read. All that it holds is made again after
 // a fault, and the user hears of one only if that keeps failing.
 export function createPicture({ photo, history, viewport, caches }) {
-    const status = createStore({ isBusy: true, hasPicture: false, fault: null });
+    const status = createStore({ isBusy: true, isOutpaced: false, hasPicture: false, fault: null });
     // Apart from the status, since it changes with every step.
     const progress = createStore({ strokesBehind: 0, hasMask: false, isIdle: false, fault: null });
     const display = createDisplay(photo, viewport);
@@ -77,6 +77,7 @@ export function createPicture({ photo, history, viewport, caches }) {
         const strokesBehind = isWaiting ? updater.distanceTo(state) : 0;
         status.set({
             isBusy,
+            isOutpaced: Boolean(updater?.isOutpaced()),
             hasPicture: display.hasPicture(),
             fault: isBusy && !isClosed ? fault : null,
         });

@@ -64,8 +64,8 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
 
     function nextThumbnail(state, work) {
         // The first waits for no pause, so that a draft has one from its import on.
-        const isDue =
-            (work.storesCaches || !hasTriedThumbnail) && display.overview()?.maskAt(state);
+        const isFirst = !hasTriedThumbnail && !running.has(nextPreviewStep);
+        const isDue = (work.storesCaches || isFirst) && display.overview()?.maskAt(state);
         hasTriedThumbnail ||= Boolean(isDue);
         return isDue && untried.delete('thumbnail') && storeThumbnail(state);
     }
@@ -105,6 +105,7 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
         photoThread,
         holds: replay.holds,
         distanceTo: replay.distanceTo,
+        isOutpaced: () => lookAhead.isOutpaced(replay.distanceTo),
         isIdle: () => running.size === 0,
         renew,
         startSteps(activity) {
