@@ -16,7 +16,7 @@ import { createTasks } from './tasks';
 import { createTileOrigins } from './tileOrigins';
 
 // At 20 MP, room for the strokes on both sides of a snapshot, which a held Undo needs.
-const MASK_BYTES = 72_000_000;
+const MASK_BYTES = 96_000_000;
 const TILES_PER_STEP = 8;
 
 // All that a background thread can be asked to do. It holds the open photo and its recent masks
