@@ -117,6 +117,7 @@ export function createDisplay(photo, viewport) {
             return { drawing, changed };
         },
         clear() {
+            drawn = null;
             dropThumbnail();
             replace('overview', null);
             replace('detail', null);
