@@ -8,6 +8,7 @@ const ON_TABLETS = [
     'cancelAnimationFrame',
     'clearInterval',
     'clearTimeout',
+    'console',
     'performance',
     'process',
     'requestAnimationFrame',
