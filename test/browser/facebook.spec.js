@@ -121,21 +121,26 @@ test('after a cancelled sign-in the button says Sign in', async ({ app, page }) 
 });
 
 test('a slow download shows its progress, and Cancel ends it', async ({ app, page }) => {
-    const limitSpeed = (bytesPerSecond) =>
-        app.fingers.devTools.send('Network.emulateNetworkConditions', {
-            offline: false,
-            latency: 0,
-            downloadThroughput: bytesPerSecond,
-            uploadThroughput: -1,
-        });
     await openAlbum(app);
-    await app.fingers.devTools.send('Network.enable');
-    await app.fingers.devTools.send('Network.setCacheDisabled', { cacheDisabled: true });
-    await limitSpeed(600);
+    // The download is held, and reports a part. Chromium's own throttling can deliver none in time.
+    await page.route(
+        '**/red-balloon*',
+        (route, request) => request.resourceType() === 'xhr' || route.continue(),
+    );
+    await page.evaluate(() => {
+        const { send } = XMLHttpRequest.prototype;
+        XMLHttpRequest.prototype.send = function (body) {
+            XMLHttpRequest.prototype.send = send;
+            send.call(this, body);
+            this.dispatchEvent(
+                new ProgressEvent('progress', { lengthComputable: true, loaded: 4, total: 10 }),
+            );
+        };
+    });
     await app.tap('Photo 1');
     await expect(page.getByRole('progressbar', { name: 'Downloading photo…' })).toHaveAttribute(
         'aria-valuenow',
-        /^[1-9]\d?$/,
+        '40',
     );
     const ended = page.waitForEvent('requestfailed');
     await app.tap('Cancel');
@@ -143,7 +148,6 @@ test('a slow download shows its progress, and Cancel ends it', async ({ app, pag
     await expect(page.getByRole('alert')).toHaveCount(0);
     expect(await app.storedNames()).toEqual([]);
 
-    await limitSpeed(-1);
     await app.tap('Photo 2');
     await app.enterEditor();
     expect(app.photo.sourceRef).toBe('festival-1');
