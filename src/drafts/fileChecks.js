@@ -1,14 +1,13 @@
 // Skia draws a damaged file without complaint, so stored pictures are checked before they are used.
 import { buf as crc32 } from 'crc-32';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import isMatch from 'lodash/isMatch';
 import { inTurns, slicesOf } from '../device/inTurns';
+import { numberAt } from '../utilities/bytes';
+import { isPng, readChunks, sizeIn } from '../utilities/pngChunks';
 
 const CHECKSUM_BYTES = 6;
 const SLICE_BYTES = 32_768;
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
-const PNG_END = 0x49454e44;
-// A chunk's length, type and checksum.
-const PNG_CHUNK_FRAME = 12;
 const JPEG_MARKER = 0xff;
 const JPEG_SCAN = 0xda;
 const JPEG_END = 0xd9;
@@ -26,27 +25,16 @@ async function crcsOf(pieces) {
     return crcs;
 }
 
-// A PNG's chunks as { bytes, crc }, or null if they do not lead to its end.
-function chunksOf(png, view) {
-    const chunks = [];
-    let at = PNG_SIGNATURE.length;
-    while (at + PNG_CHUNK_FRAME <= png.length) {
-        const end = at + PNG_CHUNK_FRAME + view.getUint32(at);
-        if (end > png.length) break;
-        chunks.push({ bytes: png.subarray(at + 4, end - 4), crc: view.getInt32(end - 4) });
-        if (view.getUint32(at + 4) === PNG_END && chunks.length > 1) return chunks;
-        at = end;
-    }
-    return null;
-}
-
-// Whether it is a PNG of this size, and every chunk has the CRC that it states.
-export async function isIntactPng(png, { width, height }) {
-    const view = new DataView(png.buffer, png.byteOffset, png.length);
-    const chunks = PNG_SIGNATURE.every((byte, at) => png[at] === byte) && chunksOf(png, view);
-    if (!chunks || view.getUint32(16) !== width || view.getUint32(20) !== height) return false;
-    const crcs = await crcsOf(chunks.map(({ bytes }) => bytes));
-    return chunks.every(({ crc }, i) => crc === crcs[i]);
+// Whether it is a PNG of this size, and every chunk has the length and CRC that it states.
+export async function isIntactPng(png, size) {
+    const chunks = isPng(png) ? readChunks(png) : [];
+    if (chunks.at(-1)?.type !== 'IEND' || !isMatch(size, sizeIn(chunks[0].body))) return false;
+    const crcs = await crcsOf(chunks.map(({ whole }) => whole.subarray(4, -4)));
+    return chunks.every(
+        ({ whole }, i) =>
+            numberAt(whole, 0, 4) === whole.length - 12 &&
+            numberAt(whole, whole.length - 4, 4) === crcs[i] >>> 0,
+    );
 }
 
 // The segments before the first scan are skipped: their thumbnails have end markers of their own.

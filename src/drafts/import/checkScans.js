@@ -1,7 +1,7 @@
 // A JPEG has no checksum, and a decoder takes zeros for picture data without complaint. So a scan
 // that is in doubt is decoded with different endings, to see where the picture really stops.
 import { onPhotoThread } from '../../painting/threads/threads';
-import { lastZeroRun, ZERO_RUN_BYTES } from './bytes';
+import { lastZeroRun, ZERO_RUN_BYTES } from '../../utilities/bytes';
 
 // It holds no FF, which would start a marker.
 const NOISE = Array.from({ length: 1024 }, (_, i) => (i * 37) % 0xff);

@@ -1,8 +1,9 @@
 import { imageSize } from 'image-size';
 import attempt from 'lodash/attempt';
+import { isPng } from '../../utilities/pngChunks';
 import { isHeif, readHeif } from './formats/heif';
 import { isJpeg, readJpeg } from './formats/jpeg';
-import { isPng, readPng } from './formats/png';
+import { readPng } from './formats/png';
 import { takeOrientation } from './formats/webp';
 
 function readOther(bytes) {

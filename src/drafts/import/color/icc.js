@@ -1,4 +1,4 @@
-import { hasText, joinBytes, numberAt, numberBytes, textBytes } from '../bytes';
+import { hasText, joinBytes, numberAt, numberBytes, textBytes } from '../../../utilities/bytes';
 
 const TAG_COUNT_AT = 128;
 const FIRST_TAG_AT = 132;

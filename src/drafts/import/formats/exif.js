@@ -1,6 +1,6 @@
 import { load as loadTags } from 'exifreader';
 import attempt from 'lodash/attempt';
-import { hasText } from '../bytes';
+import { hasText } from '../../../utilities/bytes';
 
 export const EXIF_LABEL = 'Exif\0';
 

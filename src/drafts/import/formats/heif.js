@@ -1,5 +1,5 @@
 // HEIC and AVIF share this container. Its brands say little, so the main picture's boxes are read.
-import { hasText, lastZeroRun, numberAt } from '../bytes';
+import { hasText, lastZeroRun, numberAt } from '../../../utilities/bytes';
 import { isDisplayP3, profileToApply } from '../color/profiles';
 import {
     bodiesOf,

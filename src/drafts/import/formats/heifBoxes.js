@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import { numberAt, textAt } from '../bytes';
+import { numberAt, textAt } from '../../../utilities/bytes';
 
 // Many boxes start with a version and three bytes of flags.
 export const VERSION_BYTES = 4;

@@ -1,4 +1,4 @@
-import { hasText, joinBytes, numberBytes, textBytes } from '../bytes';
+import { hasText, joinBytes, numberBytes, textBytes } from '../../../utilities/bytes';
 import { adobeRgbProfile, profileToApply } from '../color/profiles';
 import { EXIF_LABEL, readExif } from './exif';
 import { END_OF_IMAGE, readLayout } from './jpegLayout';

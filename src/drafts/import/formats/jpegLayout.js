@@ -1,4 +1,4 @@
-import { numberAt } from '../bytes';
+import { numberAt } from '../../../utilities/bytes';
 
 export const END_OF_IMAGE = [0xff, 0xd9];
 const BASELINE = 0xc0;

@@ -1,4 +1,4 @@
-import { hasText, numberAt, textAt, textBytes } from '../bytes';
+import { hasText, numberAt, textAt, textBytes } from '../../../utilities/bytes';
 import { readExif } from './exif';
 
 const FIRST_CHUNK_AT = 12;
