@@ -29,11 +29,3 @@ export function describeCache(path) {
     if (!kind) return null;
     return { path, kind, serial: Number(serial), position: Number(position), strokeId, checksum };
 }
-
-// The cache files among a folder's names, newest first.
-export function cachesAmong(id, names) {
-    return names
-        .map((name) => describeCache(pathOf(id, name)))
-        .filter(Boolean)
-        .sort((a, b) => b.serial - a.serial);
-}

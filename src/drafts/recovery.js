@@ -1,18 +1,32 @@
 import files from '../device/files';
+import { readChunks, sizeIn } from '../utilities/pngChunks';
 import { eraseDraft } from './deleteDraft';
-import { cachesAmong, folderOf } from './format';
+import { ORIGINAL_NAME, pathOf } from './format';
 import { readIdentity } from './identityFile';
+import { listCaches } from './journal/cacheFiles';
 import { endsPage, openStrokePages } from './journal/strokePages';
 import { assess, newRecord, readDraft, writeRecord } from './record';
 
-const listCaches = async (id) => cachesAmong(id, await files.list(folderOf(id)));
+// Without its identity file too, a draft is known by its photo and a mask, which gives its size.
+// No import or delete that is cut short leaves both.
+async function identityFromFiles(id) {
+    const [original] = await files.existing([pathOf(id, ORIGINAL_NAME)]);
+    const mask = (await listCaches(id)).find(({ kind }) => kind === 'mask');
+    const png = original && mask && (await files.read(mask.path));
+    if (!png) return null;
+    const [header] = readChunks(png);
+    const createdAt = new Date().toISOString();
+    const origin = { source: 'library', sourceRef: '', title: 'Recovered draft' };
+    return { id, createdAt, ...origin, ...(header && sizeIn(header.body)) };
+}
 
 // Reads a draft without changing anything. If its record is missing or torn, one without a
 // history is made from its files, and `needsRecovery` is set.
 export async function findDraft(id) {
     const stored = await readDraft(id);
     if (stored.record || stored.condition === 'newer') return stored;
-    const identity = await readIdentity(id);
+    const written = await readIdentity(id);
+    const identity = written?.version ? written : ((await identityFromFiles(id)) ?? written);
     if (!identity) return stored;
     const thumbnail = (await listCaches(id)).find(({ kind }) => kind === 'thumbnail');
     const draft = assess(id, newRecord({ ...identity, thumbnailPath: thumbnail?.path ?? null }));
@@ -43,8 +57,8 @@ async function withHistory(record) {
     };
 }
 
-// Reads a draft that the caller has locked, and rebuilds its record if need be. A folder with
-// neither a record nor an identity file is left from an import or a delete, and is removed.
+// Reads a draft that the caller has locked, and rebuilds its record if need be. A folder that
+// holds no draft is left from an import or a delete, and is removed.
 export async function readOrRecover(id) {
     const draft = await findDraft(id);
     if (draft.condition === 'missing') await eraseDraft(id);

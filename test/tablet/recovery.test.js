@@ -81,7 +81,25 @@ test('a torn thumbnail is replaced, and opening leaves the edit time alone', asy
 });
 
 test.each([
-    ['record and identity file', () => (cutValue(`draft:${id}`), tear(draftFile(id, 'label')))],
+    ['missing', () => (tablet.values.delete(`draft:${id}`), fs.rmSync(draftFile(id, 'label')))],
+    ['torn', () => (cutValue(`draft:${id}`), tear(draftFile(id, 'label')))],
+])('with its record and identity file both %s, a draft keeps every stroke', async (_, damage) => {
+    damage();
+    expect(await startApp().list()).toMatchObject([
+        { record: { ...SIZE, title: 'Recovered draft' } },
+    ]);
+    const editor = await reopen(id);
+    expect(editor.position()).toEqual({ cursor: 45, strokeCount: 45 });
+    expect(digest(await editor.mask())).toBe(painted);
+});
+
+function spoilAllThatGivesTheSize() {
+    cutValue(`draft:${id}`);
+    ['label', 'mask'].forEach((name) => fs.truncateSync(draftFile(id, name)));
+}
+
+test.each([
+    ['record, identity file and mask', spoilAllThatGivesTheSize],
     ['original', () => tear(draftFile(id, 'original'))],
 ])('a draft with a damaged %s says so, can be deleted, and hides no other', async (_, damage) => {
     const other = await paintedDraft(jpeg, []);

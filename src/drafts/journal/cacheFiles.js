@@ -2,17 +2,25 @@ import partition from 'lodash/partition';
 import unionBy from 'lodash/unionBy';
 import files from '../../device/files';
 import { inTurns } from '../../device/inTurns';
-import { cacheName, cachesAmong, describeCache, folderOf, pathOf } from '../format';
+import { cacheName, describeCache, folderOf, pathOf } from '../format';
 
 // These masks hold painting that no strokes can rebuild, so they are data and not caches.
 const rescuedPaths = ({ startMaskPath, rescuedMaskPaths }) => [startMaskPath, ...rescuedMaskPaths];
 
 export const isRescued = (file, record) => rescuedPaths(record).includes(file.path);
 
+// The cache files in a draft's folder, newest first.
+export async function listCaches(id) {
+    return (await files.list(folderOf(id)))
+        .map((name) => describeCache(pathOf(id, name)))
+        .filter(Boolean)
+        .sort((a, b) => b.serial - a.serial);
+}
+
 // A draft's masks, snapshots and thumbnails, newest first, as { path, kind, position, strokeId }.
 export async function openCacheFiles(record) {
     const { id, startMaskPath } = record;
-    const found = cachesAmong(id, await files.list(folderOf(id)));
+    const found = await listCaches(id);
     // A rescued mask is listed even if its file is gone, so that its loss is noticed.
     const expected = rescuedPaths(record).map(describeCache).filter(Boolean);
     let listed = unionBy(found, expected, 'path').map((file) =>
