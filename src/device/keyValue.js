@@ -12,6 +12,9 @@ let hasFailed = false;
 export default {
     // Null for a missing key. Rejects with a SyntaxError if the stored text is not JSON.
     read: async (key) => JSON.parse(await AsyncStorage.getItem(key).catch(throwStorageError)),
+    // Far quicker than reading each, but rejects if any one of them would.
+    readMany: async (keys) =>
+        (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? null)),
     async write(key, value) {
         const entry = [key, JSON.stringify(value).padEnd(OWN_FILE_LENGTH)];
         try {

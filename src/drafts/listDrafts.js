@@ -8,13 +8,24 @@ import unloadNotes from '../device/unloadNotes';
 import { refreshIndex } from './draftIndex';
 import { isAnyDraftLocked, withDraftLocked } from './draftLock';
 import { recordKey, ROOT_FOLDER, unwrittenKey } from './format';
+import { assess } from './record';
 import { findDraft, readOrRecover } from './recovery';
+import { isKnownDamaged } from './thumbnailFile';
 
 async function listIds() {
     const prefix = recordKey('');
     const [keys, folders] = await Promise.all([keyValue.keys(prefix), files.list(ROOT_FOLDER)]);
     const recorded = keys.map((key) => key.slice(prefix.length));
     return union(recorded, folders);
+}
+
+// A draft is looked at alone only if reading all the records at once does not give a sound one.
+async function findDrafts() {
+    const ids = await listIds();
+    const stored = await keyValue.readMany(ids.map(recordKey)).catch(() => []);
+    const findAlone = (id) => findDraft(id).catch(() => ({ id, condition: 'unreadable' }));
+    const drafts = ids.map((id, i) => assess(id, stored[i] ?? null));
+    return Promise.all(drafts.map((draft) => (draft.record ? draft : findAlone(draft.id))));
 }
 
 // What is left from an import or a delete can wait for a listing when nothing else is going on.
@@ -27,6 +38,7 @@ async function removeLeftovers(leftovers) {
 function isThumbnailStale({ id, thumbnailPath, thumbnailPosition, cursor }, existingPaths) {
     return (
         !existingPaths.has(thumbnailPath) ||
+        isKnownDamaged(thumbnailPath) ||
         thumbnailPosition !== cursor ||
         unloadNotes.read(unwrittenKey(id)) !== null
     );
@@ -35,10 +47,7 @@ function isThumbnailStale({ id, thumbnailPath, thumbnailPosition, cursor }, exis
 // Every draft as { id, condition, record, isThumbnailStale }, last edited first. Reads no strokes
 // or pictures. One that could not be read this time has the condition 'unreadable'.
 export async function listDrafts() {
-    const found = await Promise.all(
-        (await listIds()).map((id) => findDraft(id).catch(() => ({ id, condition: 'unreadable' }))),
-    );
-    const [leftovers, present] = partition(found, { condition: 'missing' });
+    const [leftovers, present] = partition(await findDrafts(), { condition: 'missing' });
     const drafts = orderBy(present, ({ record }) => record?.editOrder ?? 0, 'desc');
     const thumbnailPaths = compact(drafts.map(({ record }) => record?.thumbnailPath));
     const existingPaths = new Set(await files.existing(thumbnailPaths));

@@ -23,13 +23,20 @@ export default function HomeScreen({ navigation }) {
     const openMenu = useDraftMenu(refresh);
     useThumbnailRepair({ drafts, isImporting: Boolean(libraryImport.status) });
     const today = useToday();
+    const isLoading = !drafts && !hasFailed;
     const isEmpty = drafts?.length === 0;
     // Only the first of two quick taps leaves Home: one photo can be open at a time.
     const goTo = (screen, params) => navigation.isFocused() && navigation.navigate(screen, params);
     const openEditor = (draftId) => goTo('Editor', { draftId });
 
     const renderDraft = (draft) => (
-        <DraftTile draft={draft} today={today} onOpen={openEditor} onMenu={openMenu} />
+        <DraftTile
+            draft={draft}
+            today={today}
+            onOpen={openEditor}
+            onMenu={openMenu}
+            onDamagedThumbnail={refresh}
+        />
     );
 
     return (
@@ -50,7 +57,7 @@ export default function HomeScreen({ navigation }) {
                     action={{ label: 'Retry', onPress: refresh }}
                 />
             )}
-            {!hasFailed && !drafts && <PageMessage headline="Loading drafts…" />}
+            {isLoading && <PageMessage headline="Loading drafts…" />}
             {isEmpty && <Welcome />}
             {drafts?.length > 0 && <TileGrid items={drafts} renderTile={renderDraft} hasCaptions />}
             <Footnote

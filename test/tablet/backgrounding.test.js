@@ -1,5 +1,6 @@
 import { chroma, decode, flat, jpeg } from '../support/pictures';
 import { tablet } from './doubles/tablet';
+import { flipBit } from './support/damage';
 import launchScreens from './support/launchScreens';
 
 const SPOT = { x: 40, y: 50 };
@@ -27,12 +28,19 @@ beforeEach(async () => {
     await waitFor(() => record().thumbnailPosition === 0);
     await app.finger('down', SPOT);
 });
-afterEach(() => app.kill());
+afterEach(() => {
+    app.kill();
+    Date.now.mockRestore?.();
+});
 
 test('the mask is stored on going to the background, without the usual pause', async () => {
     await app.finger('up', SPOT);
     await waitFor(() => /mask-\d+-1-/.test(record().maskPath));
+    // While the clock stands still, the pause never ends.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     await app.press('Undo');
+    await app.wait(1000);
+    expect(record().maskPath).toMatch(/mask-\d+-1-/);
     await app.setAppState('background');
     await waitFor(() => /mask-\d+-0-/.test(record().maskPath));
 });
@@ -48,5 +56,16 @@ test('a thumbnail that the background and a kill left stale is repaired by Home'
     app.kill();
     expect(record().thumbnailPosition).toBe(0);
     app = await launchScreens();
+    await expectPaintedThumbnail();
+});
+
+test('a thumbnail with one bit flipped is repaired by Home', async () => {
+    await app.setAppState('inactive');
+    await expectPaintedThumbnail();
+    app.kill();
+    const { thumbnailPath } = record();
+    flipBit(tablet.documents(thumbnailPath));
+    app = await launchScreens();
+    await waitFor(() => record().thumbnailPath !== thumbnailPath);
     await expectPaintedThumbnail();
 });

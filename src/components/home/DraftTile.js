@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
-import { memo, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
+import { checkThumbnail } from '../../drafts/thumbnailFile';
 import useFileUri from '../../hooks/useFileUri';
 import useIsNarrow from '../../hooks/useIsNarrow';
 import describeTime from '../../utilities/describeTime';
@@ -20,13 +21,18 @@ function describe({ title, updatedAt }, today, isNarrow) {
     return { title, caption: isNarrow ? upperFirst(time) : `Edited ${time}` };
 }
 
-function DraftTile({ draft, today, onOpen, onMenu }) {
+function DraftTile({ draft, today, onOpen, onMenu, onDamagedThumbnail }) {
     const uri = useFileUri(draft.record?.thumbnailPath);
     const isNarrow = useIsNarrow();
     const text = draft.record
         ? describe(draft.record, today, isNarrow)
         : UNOPENABLE[draft.condition];
     const isHeld = useRef(false);
+
+    useEffect(() => {
+        if (draft.record && !draft.isThumbnailStale)
+            checkThumbnail(draft.record, onDamagedThumbnail);
+    }, [draft, onDamagedThumbnail]);
 
     function openMenu(event) {
         isHeld.current = true;

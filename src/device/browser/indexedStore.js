@@ -1,4 +1,4 @@
-import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, promisifyRequest, set } from 'idb-keyval';
 import { throwStorageError } from '../StorageError';
 
 // This error means that the browser has lost the value for good.
@@ -9,6 +9,7 @@ export default function openIndexedStore(name) {
     const store = createStore(`lonehue-${name}`, name);
     return {
         read: async (key) => (await get(key, store).catch(nullIfLost)) ?? null,
+        readMany: async (keys) => (await getMany(keys, store)).map((value) => value ?? null),
         write: (key, value) => set(key, value, store).catch(throwStorageError),
         remove: (keys) => delMany(keys, store),
         keys: (prefix) =>

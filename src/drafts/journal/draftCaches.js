@@ -1,6 +1,7 @@
 import files from '../../device/files';
 import { checksumOf, isIntactPng } from '../fileChecks';
 import { damagedDraft } from '../problems';
+import { readThumbnailFile } from '../thumbnailFile';
 import { isRescued } from './cacheFiles';
 
 async function isIntact(bytes, { checksum }, size) {
@@ -40,10 +41,8 @@ export function createDraftCaches({ autosave, cacheFiles, losses, isOpen }) {
     }
 
     async function readThumbnail(position) {
-        const { thumbnailPath, thumbnailPosition, thumbnailChecksum } = autosave.record();
-        if (thumbnailPosition !== position) return null;
-        const jpeg = await files.read(thumbnailPath).catch(() => null);
-        return jpeg && (await checksumOf(jpeg)) === thumbnailChecksum ? jpeg : null;
+        const record = autosave.record();
+        return record.thumbnailPosition === position ? readThumbnailFile(record) : null;
     }
 
     // The file gets a new name, is then recorded, and only then is the old one deleted.

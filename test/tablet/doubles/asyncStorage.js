@@ -43,14 +43,16 @@ function remove(key) {
     });
 }
 
+function read(key) {
+    tablet.read(key);
+    const value = failed.get(key) ?? unlisted.get(key) ?? tablet.values.get(key) ?? null;
+    if (value?.length > READABLE_BYTES) throw new Error('Row too big for CursorWindow');
+    return value;
+}
+
 export default {
-    getItem: (key) =>
-        nativeCall(() => {
-            tablet.read(key);
-            const value = failed.get(key) ?? unlisted.get(key) ?? tablet.values.get(key) ?? null;
-            if (value?.length > READABLE_BYTES) throw new Error('Row too big for CursorWindow');
-            return value;
-        }),
+    getItem: (key) => nativeCall(() => read(key)),
+    multiGet: (keys) => nativeCall(() => keys.map((key) => [key, read(key)])),
     multiSet: (entries) => nativeCall(() => entries.forEach(store)),
     multiRemove: (keys) => nativeCall(() => keys.forEach(remove)),
     getAllKeys: () => nativeCall(() => [...new Map([...tablet.values, ...unlisted]).keys()]),
