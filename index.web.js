@@ -5,10 +5,6 @@ function showInstead(message) {
     document.getElementById('root').textContent = message;
 }
 
-// Or a sideways drag, such as one past a slider's end, would swipe back out of the app.
-for (const { style } of [document.documentElement, document.body])
-    style.overscrollBehavior = 'none';
-
 // Without HTTPS a browser withholds the locks and storage that keep drafts safe.
 if (window.isSecureContext) {
     // Skia binds CanvasKit when it is first imported, so the app is required only afterwards.
