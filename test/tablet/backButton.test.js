@@ -2,7 +2,7 @@
 import { RED } from '../support/pictures';
 import { tablet } from './doubles/tablet';
 import launchScreens from './support/launchScreens';
-import { close, launchWithRedPhoto, LEFT, pickAndPaint } from './support/redPhoto';
+import { close, launchWithRedPhoto, LEFT, pickAndPaint, RIGHT } from './support/redPhoto';
 
 let app;
 
@@ -67,6 +67,36 @@ test('the wait for a photo in the cloud is cancelled', async () => {
     tablet.chosenPhoto = new Promise(() => {});
     await app.press('New from Library');
     await backOutOf('Waiting for your photo…');
+});
+
+test('an import that is under way is not given up, and the app is not left', async () => {
+    const files = require('../../src/device/files').default;
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    jest.spyOn(files, 'freeBytes').mockReturnValue(released);
+    await app.press('New from Library');
+    await app.sees('Importing photo…');
+    expect(await app.pressBackButton()).toBe(true);
+    expect(app.screen.getByText('Importing photo…')).toBeTruthy();
+    release(Infinity);
+    await app.sees('New to Smart Mode?');
+    expect(isInEditor()).toBe(true);
+});
+
+test('the notice that the picture could not be drawn leaves, with every stroke kept', async () => {
+    await pickAndPaint(app);
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    tablet.failsToDraw = () => true;
+    await app.finger('down', RIGHT);
+    await app.finger('up', RIGHT);
+    await app.sees('The picture could not be drawn');
+    expect(await app.pressBackButton()).toBe(true);
+    await app.waitFor(() => expect(isInEditor()).toBe(false));
+
+    tablet.failsToDraw = () => false;
+    await app.press(/^Draft: IMG_1/);
+    await app.layOutCanvas();
+    expect(await app.colorsAt(LEFT, RIGHT)).toEqual([close(RED), close(RED)]);
 });
 
 test('the warning about unsaved strokes keeps them', async () => {
