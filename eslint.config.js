@@ -42,7 +42,7 @@ const UPWARD_IMPORTS = LAYERS.flatMap((row, depth) =>
 );
 // The picture is handed a reader of the history, and can reach nothing that writes it.
 const PICTURE_WRITING_HISTORY = {
-    target: ['picture', 'fullSize', 'gpu', 'smart', 'threads'].map(
+    target: ['picture', 'fullSize', 'encoding', 'gpu', 'smart', 'threads'].map(
         (name) => `src/painting/${name}`,
     ),
     from: ['history.js', 'session.js', 'input'].map((name) => `src/painting/${name}`),

@@ -5,8 +5,14 @@ const NEEDS_BABEL = [
     '@?expo',
     '@react-navigation',
     '@shopify/react-native-skia',
+    'fast-png',
+    'iobuffer',
     'react-error-boundary',
     'standard-navigation',
+];
+const transformIgnorePatterns = [
+    `node_modules/(?!${NEEDS_BABEL.join('|')})`,
+    'node_modules/(react-native-worklets/plugin|@react-native/babel-preset)',
 ];
 
 // The tablet tests in which Android can differ from iOS.
@@ -28,10 +34,7 @@ const onTablet = (platform, testMatch) => ({
     testMatch,
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     setupFilesAfterEnv: ['<rootDir>/test/tablet/doubles/install.js'],
-    transformIgnorePatterns: [
-        `node_modules/(?!${NEEDS_BABEL.join('|')})`,
-        'node_modules/(react-native-worklets/plugin|@react-native/babel-preset)',
-    ],
+    transformIgnorePatterns,
     // Jest has no XMLHttpRequest, so axios goes through Node's HTTP.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
 });
@@ -41,6 +44,10 @@ module.exports = {
     projects: [
         onTablet('ios', ['<rootDir>/test/tablet/!(backButton).test.js']),
         onTablet('android', [`<rootDir>/test/tablet/(${ON_ANDROID.join('|')}).test.js`]),
-        { displayName: 'unit', testMatch: ['<rootDir>/test/unit/*.test.js'] },
+        {
+            displayName: 'unit',
+            testMatch: ['<rootDir>/test/unit/*.test.js'],
+            transformIgnorePatterns,
+        },
     ],
 };

@@ -56,4 +56,14 @@ export default [
             SoLoader, OkHttp and Okio (Apache-2.0).`,
         file: APACHE_TEXT,
     },
+    {
+        name: 'Expo’s native libraries',
+        within: 'expo-image-manipulator',
+        licence: 'Apache-2.0 and others',
+        source: 'https://github.com/expo/expo',
+        note: `On Android, Expo’s modules include AndroidX, Material Components, Kotlin’s libraries,
+            Android Image Cropper and zstd-kmp (Apache-2.0), Glide and Zstandard (BSD), Brotli (MIT)
+            and Pika. On an iPad, they include SDWebImage and its WebP coder (MIT).`,
+        file: APACHE_TEXT,
+    },
 ];

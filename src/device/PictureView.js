@@ -3,8 +3,9 @@ import PictureSurface from './PictureSurface';
 
 // Shows Skia drawings without a React render. `ref.requestDraw(nextFrame)` calls `nextFrame` at
 // most once a frame. That gives null if nothing is new, or { drawing, changed }, where the
-// optional `changed` is the rectangle in which it differs from the last.
-export default function PictureView({ ref, size }) {
+// optional `changed` is the rectangle in which it differs from the last. In a browser, `onFault` is
+// told if nothing can be shown.
+export default function PictureView({ ref, size, onFault }) {
     const surface = useRef(null);
     const request = useRef(null);
     const latest = useRef(null);
@@ -21,5 +22,5 @@ export default function PictureView({ ref, size }) {
     }));
     useLayoutEffect(() => () => cancelAnimationFrame(request.current), []);
 
-    return <PictureSurface ref={surface} size={size} />;
+    return <PictureSurface ref={surface} size={size} onFault={onFault} />;
 }

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import photoPicker from '../device/photoPicker';
 import scratchFiles from '../device/scratchFiles';
-import { preloadImport } from '../drafts/import/prepareOriginal';
 import { CANNOT_OPEN } from '../drafts/problems';
 import Problem from '../utilities/Problem';
 import useImport from './useImport';
@@ -44,7 +43,6 @@ export default function useLibraryImport() {
 
     const resume = useEffectEvent(() => start(resumeInterruptedPick));
     useEffect(() => {
-        preloadImport();
         resume();
     }, []);
 

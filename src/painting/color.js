@@ -40,3 +40,6 @@ export function deltaE(one, other) {
     const b = one[2] - other[2];
     return Math.sqrt(l * l + a * a + b * b);
 }
+
+// How much red, green and blue each give to a pixel's grey.
+export const GREY_WEIGHTS = [0.299, 0.587, 0.114];

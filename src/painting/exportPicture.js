@@ -1,5 +1,6 @@
 import { createStore } from '../utilities/store';
-import { outputSize } from './outputSize';
+import { OUTPUT_QUALITY, outputSize } from './outputSize';
+import { onFileThread } from './threads/threads';
 
 // The rest of the time goes on the JPEG.
 const DRAWING_SHARE = 0.9;
@@ -8,6 +9,7 @@ const DRAWING_SHARE = 0.9;
 // null after `cancel`, and `progress` holds the share that is `done`.
 export default function exportPicture({ photo, history, picture }) {
     const progress = createStore({ done: 0 });
+    const size = outputSize(photo);
     let isUnderWay = true;
 
     function end() {
@@ -16,13 +18,18 @@ export default function exportPicture({ photo, history, picture }) {
     }
 
     async function render(photoThread) {
-        if (isUnderWay)
-            await photoThread.run('begin', 'output', [history.current(), outputSize(photo)]);
+        if (isUnderWay) await photoThread.run('begin', 'output', [history.current(), size]);
         for (let drawn = 0; isUnderWay && drawn < 1;) {
             drawn = await photoThread.run('advance', 'output');
             progress.set({ done: drawn * DRAWING_SHARE });
         }
-        return isUnderWay ? photoThread.run('finish', 'output') : null;
+        if (!isUnderWay) return null;
+        return onFileThread(
+            'encodeJpeg',
+            await photoThread.run('finish', 'output'),
+            size,
+            OUTPUT_QUALITY,
+        );
     }
 
     picture.setActivity('exporting');

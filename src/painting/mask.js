@@ -2,8 +2,9 @@
 import { boundsOf, intersect } from './geometry';
 
 // A mask is { width, height, tiles }. Each tile is TILE × TILE bytes, or null while unpainted.
-// Neither is ever changed, so successive masks share every tile that a stroke did not touch.
+// Neither is ever changed, so successive masks share every tile that a stroke did not change.
 export const TILE = 256;
+export const ONE_TILE = { width: TILE, height: TILE };
 
 export function blankMask({ width, height }) {
     const count = Math.ceil(width / TILE) * Math.ceil(height / TILE);
@@ -74,15 +75,15 @@ export function maskBytes(mask, rect) {
     return bytes;
 }
 
+export function tilesDiffer(tile, other) {
+    if (tile === other) return false;
+    const [a, b] = [tile, other].map((it) => new Int32Array(it ? it.buffer : (TILE * TILE) / 4));
+    let left = a.length;
+    while (left > 0 && a[left - 1] === b[left - 1]) left--;
+    return left > 0;
+}
+
 // Whether two masks of one size differ in any pixel.
 export function differs(mask, other) {
-    const wordsOf = (tile) => new Int32Array(tile ? tile.buffer : (TILE * TILE) / 4);
-    return mask.tiles.some((tile, index) => {
-        if (tile === other.tiles[index]) return false;
-        const a = wordsOf(tile);
-        const b = wordsOf(other.tiles[index]);
-        let left = a.length;
-        while (left > 0 && a[left - 1] === b[left - 1]) left--;
-        return left > 0;
-    });
+    return mask.tiles.some((tile, index) => tilesDiffer(tile, other.tiles[index]));
 }

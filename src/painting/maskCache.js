@@ -36,7 +36,7 @@ export function createMaskCache(budgetBytes) {
             entries.set(state.position, { state, mask });
             countTiles(mask, 1);
             // A mask ahead of the cursor is one stroke to remake; one behind can be nineteen.
-            const remoteness = (other) => (other > cursor ? 8 * (other - cursor) : cursor - other);
+            const remoteness = (other) => (other > cursor ? 19 * (other - cursor) : cursor - other);
             const spare = Array.from(entries.keys())
                 .filter((other) => other !== state.position && Math.abs(other - cursor) > 1)
                 .sort((a, b) => remoteness(a) - remoteness(b));

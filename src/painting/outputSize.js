@@ -1,4 +1,5 @@
 const MAX_SAVED_PIXELS = 7_000_000;
+export const OUTPUT_QUALITY = 95;
 const THUMBNAIL_SIDE = 600;
 export const THUMBNAIL_QUALITY = 85;
 

@@ -59,6 +59,7 @@ export function createSession(photo, journal) {
         setMode: tools.setMode,
         setBrush: tools.setBrush,
         showOriginal: picture.showOriginal,
+        reportScreenFault: picture.reportScreenFault,
         paint: input.paint,
         resetView: input.resetView,
         startExport() {

@@ -10,6 +10,7 @@ import TitleBand from '../components/TitleBand';
 import useDraftMenu from '../hooks/useDraftMenu';
 import useDrafts from '../hooks/useDrafts';
 import useLibraryImport from '../hooks/useLibraryImport';
+import usePreloading from '../hooks/usePreloading';
 import useThumbnailRepair from '../hooks/useThumbnailRepair';
 import useToday from '../hooks/useToday';
 import { common } from '../styles/theme';
@@ -24,6 +25,7 @@ export default function HomeScreen({ navigation }) {
     useThumbnailRepair({ drafts, isImporting: Boolean(libraryImport.status) });
     const today = useToday();
     const isLoading = !drafts && !hasFailed;
+    usePreloading(!isLoading);
     const isEmpty = drafts?.length === 0;
     // Only the first of two quick taps leaves Home: one photo can be open at a time.
     const goTo = (screen, params) => navigation.isFocused() && navigation.navigate(screen, params);

@@ -179,7 +179,7 @@ test('11. Rotation', async ({ app }) => {
 });
 
 test('12. Offline Facebook', async ({ app, page, context }) => {
-    await page.waitForLoadState('networkidle');
+    await app.readyToGoOffline();
     await app.tap('New from Facebook');
     await expect(page.getByText('Facebook import isn’t available')).toBeVisible();
     await app.back();

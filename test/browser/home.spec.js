@@ -96,7 +96,7 @@ test('without a Facebook app id, that screen imports from the library', async ({
 });
 
 test('a link leads to the licences, which load only then', async ({ app, page, context }) => {
-    await page.waitForLoadState('networkidle');
+    await app.readyToGoOffline();
     await context.setOffline(true);
     await page.getByRole('link', { name: 'Licences' }).tap();
     await page.getByText('The licences could not be loaded').waitFor();

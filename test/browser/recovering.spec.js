@@ -110,6 +110,38 @@ test.describe('with a stroke painted', () => {
         await expectQuietlyPainted(app, [LEFT, RIGHT]);
     });
 
+    test('a canvas that the browser will not replace is reported, until it does', async ({
+        app,
+        page,
+    }) => {
+        await page.locator('canvas').evaluate((canvas) => {
+            const gl = canvas.getContext('webgl2');
+            canvas.getContext = () => gl;
+            globalThis.workingGetContext = HTMLCanvasElement.prototype.getContext;
+            HTMLCanvasElement.prototype.getContext = () => null;
+            gl.getExtension('WEBGL_lose_context').loseContext();
+        });
+        await expect(app.dialog('The picture could not be drawn')).toBeVisible();
+        await page.evaluate(
+            () => void (HTMLCanvasElement.prototype.getContext = globalThis.workingGetContext),
+        );
+        await expect(page.locator('canvas')).toBeAttached();
+        await app.tap('Retry');
+        await expectQuietlyPainted(app, [LEFT]);
+    });
+
+    test('the Brush panel’s dot quietly waits for a canvas', async ({ app, page }) => {
+        await page.evaluate(() => {
+            const { getContext } = HTMLCanvasElement.prototype;
+            let refusals = 6;
+            HTMLCanvasElement.prototype.getContext = function (...args) {
+                return refusals-- > 0 ? null : getContext.apply(this, args);
+            };
+        });
+        await app.tap('Brush');
+        await expect(page.locator('canvas')).toHaveCount(2);
+    });
+
     test('the thumbnail is written on going to the background', async ({ app, page }) => {
         await app.fingers.trace(await app.toPage([MIDDLE, RIGHT]));
         await page.evaluate(() => {

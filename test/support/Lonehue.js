@@ -52,6 +52,12 @@ export default class Lonehue {
         await this.page.getByText('Loading drafts…').waitFor({ state: 'hidden' });
     }
 
+    // The photo, file and converting workers each hold a lock once they have loaded.
+    async readyToGoOffline() {
+        const workersLoaded = async () => (await navigator.locks.query()).held.length;
+        await expect.poll(() => this.page.evaluate(workersLoaded)).toBe(3);
+    }
+
     async back() {
         await this.tap('Back');
         await this.atHome();

@@ -67,6 +67,13 @@ test('Maps and Sets cross, and an error’s own fields do not', async () => {
     expect([error.name, error.message, error.kind]).toEqual(['RangeError', 'Too large', undefined]);
 });
 
+test('Skia’s data crosses as itself, and cannot be used once it is disposed of', async () => {
+    const { Skia } = require('@shopify/react-native-skia');
+    const data = Skia.Data.fromBytes(new Uint8Array(await jpeg(flat(8, 8))));
+    (await runInBackground(echo, data)).dispose();
+    expect(() => Skia.Image.MakeImageFromEncoded(data)).toThrow('disposed');
+});
+
 describe('a Display P3 file', () => {
     const RED_IN_P3 = [184, 71, 51];
     let skia;

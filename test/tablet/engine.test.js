@@ -1,7 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
-import { createJobs } from '../../src/painting/fullSize/jobs';
+import { createPhotoJobs } from '../../src/painting/fullSize/photoJobs';
 import { packPoints } from '../../src/painting/geometry';
-import { createRaster } from '../../src/painting/gpu/raster';
 import { blankMask, TILE } from '../../src/painting/mask';
 import { createMaskCache } from '../../src/painting/maskCache';
 import { createViewport } from '../../src/painting/viewport';
@@ -25,7 +24,7 @@ function scribble(count) {
 }
 
 async function openJobs(width, height, tile) {
-    const jobs = createJobs(Skia, createRaster(Skia));
+    const jobs = createPhotoJobs(Skia);
     const file = new Uint8Array(await flat(width, height).png().toBuffer());
     const mask = blankMask(jobs.openPhoto('photo', file));
     mask.tiles.fill(tile);
@@ -93,4 +92,31 @@ test('over its budget, a mask cache drops the masks farthest from the cursor', (
     }
     expect(cache.states().map(({ position }) => position)).toEqual([7, 8, 9, 10]);
     expect(cache.get({ position: 9, key: 'another branch' })).toBeUndefined();
+});
+
+test('a stroke that changes nothing in a tile keeps no copy of it', async () => {
+    const jobs = await openJobs(2 * TILE, 8, null);
+    const dotAt = (x) => ({ ...scribble(1), points: packPoints([{ x, y: 4 }]) });
+    const changed = [TILE, TILE, TILE + 150].map((x, position) => {
+        const after = { position: position + 1, key: position + 1 };
+        const brush = { ...scribble(1).brush, softness: 0, hardness: 100, sizePx: 200 };
+        jobs.begin('stroke', [
+            { ...dotAt(x), brush, pixelsPerPoint: 4 },
+            { position, key: position },
+        ]);
+        while (jobs.advance('stroke') < 1);
+        jobs.keepStroke(after, after.position);
+        return jobs.changedIndexes(after, position);
+    });
+    expect(changed).toEqual([[0, 1], [], []]);
+});
+
+test('reducing a mask that has just been evicted gives nothing, and is no fault', async () => {
+    const jobs = await openJobs(8, 8, null);
+    const frame = { x: 0, y: 0, width: 8, height: 8, scale: 1 };
+    const states = [START, { position: 1, key: 1 }];
+    for (const pair of [states, states.toReversed()]) {
+        jobs.begin('reduceMask', [frame, ...pair]);
+        expect([jobs.advance('reduceMask'), jobs.finish('reduceMask')]).toEqual([1, null]);
+    }
 });

@@ -60,6 +60,22 @@ test('a HEIC leaves the system decoder as a JPEG, which is then removed', async 
     expect(fs.readdirSync(tablet.caches('ImageManipulator'))).toEqual([]);
 });
 
+test.each(['heic-nclx-before-p3-icc.heic', 'avif-brand-mif1.avif'])(
+    'the JPEG of %s is copied once, straight into Skia',
+    async (name) => {
+        const app = startApp();
+        const read = jest.spyOn(require('../../src/device/scratchFiles').default, 'read');
+        const fromBytes = jest.spyOn(require('@shopify/react-native-skia').Skia.Data, 'fromBytes');
+        await app.importPhoto(fixture(name));
+        const made = await read.mock.results.at(-1).value;
+        const ending = Buffer.from(made.subarray(-200, -2));
+        const copies = fromBytes.mock.calls.filter(([bytes]) =>
+            Buffer.from(bytes).includes(ending),
+        );
+        expect(copies.map(([bytes]) => bytes === made)).toEqual([true]);
+    },
+);
+
 test('a transparent AVIF leaves it as a PNG, and ends up on white', async () => {
     const paler = CARD.map((color) => color.map((level) => (level + 255) / 2));
     await expectCard(card().ensureAlpha(0.5).avif({ lossless: true }).toBuffer(), paler);

@@ -59,10 +59,11 @@ export default function PhotoCanvas({ session, insets, markedPath = [] }) {
                     role="img"
                     aria-label="Photo canvas"
                     aria-busy={isBusy}
-
                     style={styles.canvas}
                 >
-                    {size && <PictureView ref={view} size={size} />}
+                    {size && (
+                        <PictureView ref={view} size={size} onFault={session.reportScreenFault} />
+                    )}
                 </View>
                 {hasPicture ? (
                     markedPath.map((point, index) => (

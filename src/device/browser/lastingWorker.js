@@ -1,4 +1,4 @@
-import { expose, wrap } from 'comlink';
+import { expose, transfer, wrap } from 'comlink';
 import Problem from '../../utilities/Problem';
 
 // No event says that a worker has died. So it holds a lock for as long as it lives, and the page
@@ -11,6 +11,10 @@ export const notLoaded = () =>
         'Part of Lonehue could not be loaded',
         'Check your connection and reload the page.',
     );
+
+// Bytes then cross without a copy, and are empty afterwards. Any other value is copied as usual.
+export const giveAway = (value) =>
+    value instanceof Uint8Array ? transfer(value, [value.buffer]) : value;
 
 // The worker's side. `load()` resolves to the function that answers the page's calls.
 export function serveCalls(load) {

@@ -1,4 +1,8 @@
+import openWebGlSurface from './webGlSurface';
+
 const REOPEN_MS = 500;
+const QUIET_TRIES = 5;
+const NO_GRAPHICS = new Error('The browser’s graphics have stopped. Reloading the page may help.');
 
 // Skia's own browser view labels sRGB as Display P3, which oversaturates it, and keeps every
 // canvas that it has ever drawn on. Null if the browser has no WebGL context to give.
@@ -8,13 +12,9 @@ function openCanvas(parent, { width, height, ratio }, onLost) {
         width: Math.round(width * ratio),
         height: Math.round(height * ratio),
     });
-    // The pixels are kept from frame to frame, so that only what changed is drawn.
-    const options = { depth: 0, stencil: 0, preserveDrawingBuffer: 1 };
-    const handle = CanvasKit.GetWebGLContext(element, options);
-    const context = handle && CanvasKit.MakeWebGLContext(handle);
-    if (!context) return null;
-    const { SRGB } = CanvasKit.ColorSpace;
-    const surface = CanvasKit.MakeOnScreenGLSurface(context, element.width, element.height, SRGB);
+    const opened = openWebGlSurface(element);
+    if (!opened) return null;
+    const { handle, context, surface } = opened;
     Object.assign(element.style, { width: '100%', height: '100%', pointerEvents: 'none' });
     element.addEventListener('webglcontextlost', onLost);
     parent.append(element);
@@ -44,16 +44,21 @@ function openCanvas(parent, { width, height, ratio }, onLost) {
 }
 
 // A canvas that keeps its last drawing, and shows it on a new one if its WebGL context is lost.
-export default function openScreenCanvas(parent, size) {
+// While no new one is to be had, it keeps trying, and calls any `onFault` every few tries.
+export default function openScreenCanvas(parent, size, onFault) {
     let canvas = null;
     let latest = null;
     let timer = null;
+    let failures = 0;
 
     function reopen() {
         canvas?.close();
         canvas = openCanvas(parent, size, reopen);
-        if (!canvas) timer = setTimeout(reopen, REOPEN_MS);
-        else if (latest) canvas.draw(latest);
+        if (latest) canvas?.draw(latest);
+        failures = canvas ? 0 : failures + 1;
+        if (canvas) return;
+        timer = setTimeout(reopen, REOPEN_MS);
+        if (failures % QUIET_TRIES === 0) onFault?.(NO_GRAPHICS);
     }
 
     reopen();

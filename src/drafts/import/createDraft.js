@@ -10,6 +10,7 @@ import { writeIdentity } from '../identityFile';
 import { lowStorage } from '../problems';
 import { newRecord, writeRecord } from '../record';
 import { startingBrush } from '../startingBrush';
+import { storeFirstThumbnail } from './firstThumbnail';
 import { prepareOriginal } from './prepareOriginal';
 
 const MIN_FREE_BYTES = 100_000_000;
@@ -27,13 +28,16 @@ export async function requireFreeSpace() {
     if ((await files.freeBytes()) < MIN_FREE_BYTES) throw lowStorage();
 }
 
-// The record is what makes the draft exist, so it follows the original.
+// The record is what makes the draft exist, so it follows the original and the thumbnail.
 async function store(record, jpeg) {
+    // A fault in drawing must not cost the photo. The Editor or Home then makes the thumbnail.
+    const thumbnail = storeFirstThumbnail(record).catch(() => null);
     try {
         await files.write(record.originalPath, jpeg);
-        await writeRecord(record);
+        await writeRecord({ ...record, ...(await thumbnail) });
         await writeIdentity(record);
     } catch {
+        await thumbnail;
         await onPhotoThread('closePhoto');
         await eraseDraft(record.id);
         throw lowStorage();

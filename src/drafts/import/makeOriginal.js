@@ -1,5 +1,6 @@
 import scratchFiles from '../../device/scratchFiles';
 import systemDecoder from '../../device/systemDecoder';
+import { forSkia } from '../../painting/gpu/mainGraphics';
 import { onPhotoThread } from '../../painting/threads/threads';
 import Problem from '../../utilities/Problem';
 import { MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE } from '../../utilities/photoLimits';
@@ -21,22 +22,24 @@ function withinLimits(photo) {
 async function transcode(source, photo) {
     const { bytes, mayLoseColor } = await systemDecoder.transcode(source, photo);
     // A raw file's header may describe only its preview, so the limits apply again.
-    return withinLimits(readPhotoFile(bytes, mayLoseColor ? photo.profile : null));
+    const made = withinLimits(readPhotoFile(bytes, mayLoseColor ? photo.profile : null));
+    // An encoder that got to the end marker wrote every row, so no copy is needed to check that.
+    return made.hasEndMarker ? { ...made, makeBareFile: null } : made;
 }
 
-async function convert({ file, bareFile, orientation = 1, isRgbJpeg }) {
+async function convert({ file, makeBareFile, orientation = 1, isRgbJpeg }) {
     const [isWhole, jpeg] = await Promise.all([
-        !bareFile || onPhotoThread('decodesWhole', bareFile),
+        !makeBareFile || onPhotoThread('decodesWhole', forSkia(makeBareFile())),
         isRgbJpeg && systemDecoder.convertJpeg
             ? systemDecoder.convertJpeg(file)
-            : onPhotoThread('convert', file, orientation),
+            : onPhotoThread('convert', forSkia(file), orientation),
     ]);
     return isWhole ? jpeg : null;
 }
 
 // Painting reads the stored JPEG, or a file with the very same pixels.
 async function open(id, jpeg, sameFile = jpeg) {
-    const size = jpeg && (await onPhotoThread('openPhoto', id, sameFile));
+    const size = jpeg && (await onPhotoThread('openPhoto', id, forSkia(sameFile)));
     return size && { jpeg, ...size };
 }
 
@@ -45,7 +48,7 @@ async function decode(id, source, picked) {
     if (!picked.size || picked.isBroken || !(await areScansSound(picked.scans))) return null;
     const photo = picked.file ? picked : await transcode(source, picked);
     return photo.isUprightSrgbJpeg
-        ? open(id, photo.file, photo.bareFile)
+        ? open(id, photo.file, photo.makeBareFile?.())
         : open(id, await convert(photo));
 }
 

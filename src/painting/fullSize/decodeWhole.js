@@ -1,6 +1,6 @@
 'worklet';
 import { imageInfo, PIXELS } from '../gpu/pixelFormats';
-import { disposing } from '../gpu/skiaObjects';
+import { dataOf, disposing } from '../gpu/skiaObjects';
 
 const JPEG_BLOCK = 8;
 
@@ -8,7 +8,7 @@ const JPEG_BLOCK = 8;
 // is missing. Its animated ones do not, and take still pictures too.
 export function decodeWhole(Skia, file) {
     return disposing((own) => {
-        const data = own(Skia.Data.fromBytes(file));
+        const data = own(dataOf(Skia, file));
         const frames = own(Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data));
         return frames && frames.getCurrentFrame();
     });

@@ -1,13 +1,10 @@
 'worklet';
-import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 import { boundsOf, scaleRect } from '../geometry';
-import { PIXELS, SAMPLING } from '../gpu/pixelFormats';
+import { SAMPLING } from '../gpu/pixelFormats';
 import { disposing } from '../gpu/skiaObjects';
 import { copyOverlap } from '../mask';
 import { sampleMask } from './reduce';
 import { stepThrough } from './tasks';
-
-const QUALITY = 95;
 
 // The part of the output that comes from one block of the photo.
 function renderBlock(graphics, { image, rect }, mask, piece, reduction) {
@@ -29,7 +26,7 @@ function renderBlock(graphics, { image, rect }, mask, piece, reduction) {
     });
 }
 
-// The finished picture as a task: a step for each block, then the JPEG.
+// A task that gives the finished picture's RGBA pixels, with a step for each block.
 export function outputTask(graphics, photo, mask, size) {
     const pixels = new Uint8Array(size.width * size.height * 4);
     const reduction = { x: photo.width / size.width, y: photo.height / size.height };
@@ -40,6 +37,6 @@ export function outputTask(graphics, photo, mask, size) {
             const rendered = renderBlock(graphics, block, mask, piece, reduction);
             copyOverlap(rendered, piece, pixels, boundsOf(size), 4);
         }),
-        finish: () => graphics.encode(pixels, size, PIXELS.rgba, ImageFormat.JPEG, QUALITY),
+        finish: () => graphics.forSkia(pixels),
     };
 }

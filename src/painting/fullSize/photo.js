@@ -10,21 +10,30 @@ export const BLOCK = SURFACE_SIDE;
 // Wide enough for every filter to read across a block's edge, which leaves no seam.
 const GUTTER = MAX_PREVIEW_REDUCTION / 2 + 2;
 
+function decodeToPieces(Skia, file) {
+    return disposing((own) => {
+        const decoded = own(decodeWhole(Skia, file));
+        if (!decoded) return null;
+        const size = { width: decoded.width(), height: decoded.height() };
+        const pieces = splitRect(boundsOf(size), BLOCK).map((core) => {
+            const rect = intersect(inflate(core, GUTTER), boundsOf(size));
+            const bytes = decoded.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba));
+            return { core, rect, bytes: required(bytes) };
+        });
+        return { size, pieces };
+    });
+}
+
 // Decodes a photo into blocks, because a whole one can exceed the GPU's texture limit.
 // A block answers for its `core`; its image lies at `rect`, which adds the gutter.
 export function decodePhoto(graphics, file) {
-    return disposing((own) => {
-        const decoded = own(decodeWhole(graphics.Skia, file));
-        if (!decoded) return null;
-        const size = { width: decoded.width(), height: decoded.height() };
-        const blocks = splitRect(boundsOf(size), BLOCK).map((core) => {
-            const rect = intersect(inflate(core, GUTTER), boundsOf(size));
-            const bytes = decoded.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.rgba));
-            const image = graphics.makeImage(required(bytes), rect, PIXELS.rgba);
-            return { core, rect, image, shader: graphics.sample(image, SAMPLING.nearest) };
-        });
-        return { ...size, blocks };
+    // The whole is freed before the blocks are made, as Skia's heap in a browser never shrinks.
+    const decoded = decodeToPieces(graphics.Skia, file);
+    const blocks = decoded?.pieces.map(({ core, rect, bytes }) => {
+        const image = graphics.makeImage(bytes, rect, PIXELS.rgba);
+        return { core, rect, image, shader: graphics.sample(image, SAMPLING.nearest) };
     });
+    return decoded && { ...decoded.size, blocks };
 }
 
 export function blockAt(photo, { x, y }) {

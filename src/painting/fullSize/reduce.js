@@ -7,7 +7,9 @@ import { copyOverlap, isPainted, maskBytes, tileArea, tilesUnder } from '../mask
 import { BLOCK } from './photo';
 import { stepThrough } from './tasks';
 
-const TILES_PER_STEP = 4;
+const MOST_TILES_PER_STEP = 4;
+// The smaller the window, the more of the full-size mask lies under each tile.
+const SOURCE_TILES_PER_STEP = 24;
 const SOURCE_SIZE_STEP = 64;
 
 // A shader of one rectangle of a mask, which filters across its tiles' edges.
@@ -39,7 +41,7 @@ export function reducePhotoTask(graphics, photo, frame, size) {
             const bytes = graphics.render(piece, () => graphics.fill(shader, boundsOf(piece)));
             copyOverlap(bytes, piece, pixels, { ...frame, ...size }, 4);
         });
-    return { advance: stepThrough(pieces, 1, reduce), finish: () => pixels };
+    return { advance: stepThrough(pieces, 1, reduce), finish: () => graphics.forSkia(pixels) };
 }
 
 // A rectangle of a reusable size that holds `rect`, and still lies inside the mask.
@@ -76,5 +78,21 @@ export function reduceMaskTask(graphics, mask, earlier, frame) {
         renderTiles(graphics, some).forEach((tile, i) =>
             changes.push({ index: some[i].index, tile }),
         );
-    return { advance: stepThrough(jobs, TILES_PER_STEP, reduce), finish: () => changes };
+    const perStep = Math.min(
+        MOST_TILES_PER_STEP,
+        Math.ceil(SOURCE_TILES_PER_STEP * frame.scale ** 2),
+    );
+    return { advance: stepThrough(jobs, perStep, reduce), finish: () => changes };
+}
+
+export function compileReducingShaders(graphics) {
+    const pixel = boundsOf({ width: 1, height: 1 });
+    Object.entries({ previewPhoto: PIXELS.rgba, previewMask: PIXELS.alpha }).forEach(
+        ([name, pixels]) =>
+            disposing((own) => {
+                const source = own(graphics.sampleBytes(null, pixel, pixels, SAMPLING.linear));
+                const shader = own(graphics.shader(name, placeOn(pixel, pixel, 1), [source]));
+                graphics.render(pixel, () => graphics.fill(shader, pixel));
+            }),
+    );
 }

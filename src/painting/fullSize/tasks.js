@@ -4,6 +4,10 @@
 // step of it. `advance()` does a step and gives the share that is done. At 1, `finish()` gives
 // the result.
 
+export function emptyTask() {
+    return { advance: () => 1, finish: () => null };
+}
+
 // An `advance` that hands `work` a few of the items each time.
 export function stepThrough(items, perStep, work) {
     let done = 0;

@@ -1,13 +1,20 @@
 'worklet';
-import { BlendMode, TileMode } from '@shopify/react-native-skia/lib/module/skia/types';
+import {
+    BlendMode,
+    ColorType,
+    ImageFormat,
+    TileMode,
+} from '@shopify/react-native-skia/lib/module/skia/types';
 import { imageInfo, PIXELS } from './pixelFormats';
+import { createRaster } from './raster';
 import { SHADERS } from './shaders';
-import { disposing, required } from './skiaObjects';
+import { dataOf, disposing, required } from './skiaObjects';
 
 export const SURFACE_SIDE = 1024;
 
 // One for each thread's whole life: in a browser, every offscreen surface holds a WebGL context.
-export function createGraphics(Skia, raster) {
+export function createGraphics(Skia) {
+    const raster = createRaster(Skia);
     const effects = {};
     let surface = null;
     let canvas = null;
@@ -45,10 +52,15 @@ export function createGraphics(Skia, raster) {
 
     const makeImage = (bytes, size, pixels) =>
         disposing((own) => {
-            const data = own(Skia.Data.fromBytes(bytes));
-            const rowBytes = bytes.length / size.height;
+            const data = own(dataOf(Skia, bytes));
+            const rowBytes = size.width * (pixels.colorType === ColorType.RGBA_8888 ? 4 : 1);
             return required(Skia.Image.MakeImage(imageInfo(size, pixels), data, rowBytes));
         });
+
+    const encode = (bytes, size, pixels, format, quality) =>
+        disposing((own) =>
+            required(own(makeImage(bytes, size, pixels)).encodeToBytes(format, quality)),
+        );
 
     const sample = (image, { filter, mipmap }) =>
         image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap);
@@ -59,6 +71,8 @@ export function createGraphics(Skia, raster) {
         makeImage,
         sample,
         decode: raster.decode,
+        forSkia: raster.forSkia,
+        freeTextures: raster.freeTextures,
         // Null stands for an unpainted area, of which one pixel is enough to upload.
         sampleBytes: (bytes, size, pixels, sampling) =>
             disposing((own) => {
@@ -93,9 +107,8 @@ export function createGraphics(Skia, raster) {
                 draw(recorder.beginRecording(rect));
                 return recorder.finishRecordingAsPicture();
             }),
-        encode: (bytes, size, pixels, format, quality) =>
-            disposing((own) =>
-                required(own(makeImage(bytes, size, pixels)).encodeToBytes(format, quality)),
-            ),
+        encodeJpeg: (rgba, size, quality) =>
+            encode(rgba, size, PIXELS.rgba, ImageFormat.JPEG, quality),
+        encodeGreyPng: (grey, size) => encode(grey, size, PIXELS.grey, ImageFormat.PNG, 100),
     };
 }

@@ -1,6 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { createGraphics } from './graphics';
-import { createRaster } from './raster';
 
 // The main thread's own surface and shaders.
-export default createGraphics(Skia, createRaster(Skia));
+const graphics = createGraphics(Skia);
+
+export const { forSkia } = graphics;
+export default graphics;

@@ -1,5 +1,4 @@
 'worklet';
-import { imageInfo, PIXELS } from './pixelFormats';
 import { disposing } from './skiaObjects';
 
 // The operations in which Skia differs between tablets and the browser.
@@ -12,6 +11,10 @@ export function createRaster(Skia) {
                 const lazy = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(file))));
                 return lazy && lazy.makeNonTextureImage();
             }),
-        readGrey: (image, rect) => image.readPixels(rect.x, rect.y, imageInfo(rect, PIXELS.grey)),
+        // For many bytes that only another thread's Skia will read, and only once. Skia's own copy
+        // crosses as a pointer, where the bytes would be copied out, in, and then into Skia.
+        forSkia: (bytes) => Skia.Data.fromBytes(bytes),
+        // The binding has no way to. Skia reuses them for the next photo.
+        freeTextures() {},
     };
 }

@@ -1,34 +1,24 @@
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import plugShaderLeak from '../../device/browser/plugShaderLeak';
+import openWebGlSurface from '../../device/browser/webGlSurface';
+
+// Skia's own limit, which CanvasKit cannot be asked for.
+const CACHE_BYTES = 256 * 2 ** 20;
 
 export function createRaster(Skia) {
     const { CanvasKit } = globalThis;
+    let opened = null;
     plugShaderLeak(CanvasKit);
     return {
         // Skia's own offscreen surface rebuilds its mipmaps after every draw, which is slow.
         makeSurface(width, height) {
-            const options = { preserveDrawingBuffer: 1, depth: 0, stencil: 0 };
-            const surface = CanvasKit.MakeWebGLCanvasSurface(
-                new OffscreenCanvas(width, height),
-                CanvasKit.ColorSpace.SRGB,
-                options,
-            );
-            return surface && new JsiSkSurface(CanvasKit, surface);
+            opened = openWebGlSurface(new OffscreenCanvas(width, height));
+            return opened && new JsiSkSurface(CanvasKit, opened.surface);
         },
         decode: (file) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(file)),
-        // CanvasKit reads one byte a pixel only into memory that it is handed.
-        readGrey(image, { x, y, width, height }) {
-            const memory = CanvasKit.Malloc(Uint8Array, width * height);
-            const info = {
-                width,
-                height,
-                colorType: CanvasKit.ColorType.Gray_8,
-                alphaType: CanvasKit.AlphaType.Opaque,
-                colorSpace: CanvasKit.ColorSpace.SRGB,
-            };
-            const grey = image.ref.readPixels(x, y, info, memory, width)?.slice();
-            CanvasKit.Free(memory);
-            return grey;
-        },
+        // Each worker has a Skia of its own.
+        forSkia: (bytes) => bytes,
+        freeTextures: () =>
+            [0, CACHE_BYTES].forEach((bytes) => opened?.context.setResourceCacheLimitBytes(bytes)),
     };
 }

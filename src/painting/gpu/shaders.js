@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { GREY_WEIGHTS } from '../color';
 import { MATCH_SHADERS } from '../smart/match';
 
 // Everything is computed in float: half has only 16 bits on tablets.
@@ -66,6 +67,12 @@ uniform float reduction;
 
 float4 average(float2 pixel) {
     float taps = ceil(reduction * 0.75);
+    // A camera's photo on a tablet's screen: far quicker without the loops.
+    if (taps == 2.0) {
+        float4 at = origin.xyxy + (pixel.xyxy + float4(0.25, 0.25, 0.75, 0.75)) * reduction;
+        float4 above = float4(source.eval(at.xy)) + source.eval(at.zy);
+        return (above + source.eval(at.xw) + source.eval(at.zw)) / 4.0;
+    }
     float4 sum = float4(0.0);
     for (float j = 0.5; j < ${MAX_PREVIEW_REDUCTION * 0.75}; j++) {
         if (j > taps) break;
@@ -94,7 +101,7 @@ const greying = `
 uniform shader photo;
 
 float greyOf(float3 color) {
-    return dot(color, float3(0.299, 0.587, 0.114));
+    return dot(color, float3(${GREY_WEIGHTS}));
 }`;
 
 const grey = `${greying}

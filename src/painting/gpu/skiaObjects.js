@@ -18,3 +18,8 @@ export function required(result) {
     if (!result) throw new Error('There is not enough memory to work on this photo.');
     return result;
 }
+
+// Bytes that were sent with `forSkia` are Skia's already.
+export function dataOf(Skia, bytes) {
+    return ArrayBuffer.isView(bytes) ? Skia.Data.fromBytes(bytes) : bytes;
+}

@@ -1,5 +1,5 @@
 'worklet';
-import { TILE, tileArea } from '../mask';
+import { blankMask, TILE, tileArea, tilesDiffer } from '../mask';
 import { matchFor } from '../smart/match';
 import { renderTiles, sampleTiles } from './packedTiles';
 import { SEGMENTS_PER_PASS } from './shaders';
@@ -25,8 +25,9 @@ function areaReached(segments, outer, size) {
 // It works from the mask `before` the stroke and keeps what the stroke has done `soFar`, so a
 // stroke can be applied in pieces without building up on itself.
 // `photoUnder(rect)` gives the { shader, rect } of the photo's pixels that holds a tile.
+// `sharesUnchanged` spends a comparison on each tile, to keep the old one if nothing in it changed.
 export function strokeTask(graphics, stroke, sources) {
-    const { frame, firstPoint, before, soFar, photoUnder, tilesPerStep } = sources;
+    const { frame, firstPoint, before, soFar, photoUnder, tilesPerStep, sharesUnchanged } = sources;
     if (!MODES.includes(stroke.mode)) throw new Error(`Unknown stroke mode: ${stroke.mode}`);
     const plan = createStrokePlan(stroke, frame);
     const erases = stroke.mode === 'erase';
@@ -73,7 +74,8 @@ export function strokeTask(graphics, stroke, sources) {
                 jobFor(index, segments.splice(0, SEGMENTS_PER_PASS), row, masks),
             );
             renderTiles(graphics, jobs).forEach((tile, row) => {
-                tiles[unfinished[row].index] = tile;
+                const isNew = !sharesUnchanged || tilesDiffer(tile, latest[row]);
+                if (isNew) tiles[unfinished[row].index] = tile;
             });
         });
         unfinished = unfinished.filter(({ segments }) => segments.length > 0);
@@ -95,9 +97,8 @@ export function strokeTask(graphics, stroke, sources) {
     };
 }
 
-// A GPU compiles a shader and uploads a photo at their first use, which must not be a touch.
-// The results of these strokes, one for each rule's shader, are thrown away.
-export const WARM_UP_STROKES = [
+// One for each rule's shader.
+const TRIAL_STROKES = [
     null,
     { rule: 'shades', tolerance: 5, hueBelow: 5, hueAbove: 5, chromaFloor: 0, colorfulness: 0 },
 ].map((match) => ({
@@ -107,3 +108,18 @@ export const WARM_UP_STROKES = [
     pixelsPerPoint: 1,
     points: [{ x: 0, y: 0 }],
 }));
+
+// A GPU compiles a shader and uploads a photo at their first use, which must not be a touch.
+// So one pixel is painted at `scale`, of `photoShader` if there is one, and thrown away.
+export function compileStrokeShaders(graphics, scale, photoShader) {
+    const frame = { x: 0, y: 0, width: 1, height: 1, scale };
+    const blank = blankMask(frame);
+    disposing((own) => {
+        const shader = photoShader ?? own(sampleTiles(graphics, blank.tiles));
+        const photoUnder = () => ({ shader, rect: frame });
+        const sources = { frame, firstPoint: 0, before: blank, soFar: blank, tilesPerStep: 1 };
+        TRIAL_STROKES.forEach((stroke) =>
+            strokeTask(graphics, stroke, { ...sources, photoUnder }).advance(),
+        );
+    });
+}

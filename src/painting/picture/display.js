@@ -121,6 +121,7 @@ export function createDisplay(photo, viewport) {
             dropThumbnail();
             replace('overview', null);
             replace('detail', null);
+            graphics.freeTextures();
         },
     };
 }

@@ -1,3 +1,4 @@
+import { forSkia } from '../gpu/mainGraphics';
 import { onPhotoThread } from '../threads/threads';
 
 // Opens a photo on the photo thread, after a delay, and runs jobs on it. Once closed it runs
@@ -13,7 +14,7 @@ export function openOnPhotoThread(photo, delayMs) {
 
     async function open() {
         if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-        const size = await send('openPhoto', photo.id, await photo.read());
+        const size = await send('openPhoto', photo.id, forSkia(await photo.read()));
         if (size?.width !== photo.width || size.height !== photo.height) {
             throw new Error('The photo could not be read.');
         }

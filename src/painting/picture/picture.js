@@ -21,6 +21,7 @@ export function createPicture({ photo, history, viewport, caches }) {
     let activity = 'resting';
     let failures = 0;
     let fault = null;
+    let screenFault = null;
     let isClosed = false;
     let updater = startUpdater(0);
 
@@ -79,7 +80,7 @@ export function createPicture({ photo, history, viewport, caches }) {
             isBusy,
             isOutpaced: Boolean(updater?.isOutpaced()),
             hasPicture: display.hasPicture(),
-            fault: isBusy && !isClosed ? fault : null,
+            fault: screenFault ?? (isBusy && !isClosed ? fault : null),
         });
         progress.set({ strokesBehind, hasMask, isIdle: Boolean(updater?.isIdle()), fault });
     }
@@ -89,6 +90,7 @@ export function createPicture({ photo, history, viewport, caches }) {
         if (isClosed) return;
         if (next !== 'resting') {
             failures = 0;
+            screenFault = null;
             if (!updater) restart(0);
             updater.renew();
         }
@@ -132,6 +134,11 @@ export function createPicture({ photo, history, viewport, caches }) {
         // `request(nextFrame)` is called whenever the screen should be drawn again.
         drawWith(request) {
             requestDraw = request;
+        },
+        // The view tries again by itself, and reports again if that fails.
+        reportScreenFault(error) {
+            screenFault = error;
+            update();
         },
         showOriginal: (showsOriginal) => show({ showsOriginal }),
         // The stroke under the finger, or null. Call it again when the stroke has grown.

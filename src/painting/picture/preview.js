@@ -4,7 +4,7 @@ import graphics from '../gpu/mainGraphics';
 import { TILES_PER_READ } from '../gpu/packedTiles';
 import { PIXELS, SAMPLING } from '../gpu/pixelFormats';
 import { disposing } from '../gpu/skiaObjects';
-import { strokeTask, WARM_UP_STROKES } from '../gpu/strokeTask';
+import { compileStrokeShaders, strokeTask } from '../gpu/strokeTask';
 import { blankMask, tileArea } from '../mask';
 import { createMaskCache } from '../maskCache';
 import { createSplashPainter } from './splashPainter';
@@ -78,12 +78,7 @@ export function createPreview({ role, frame, imageSize }, pixels) {
             latest = masks.get(state) ?? latest;
             return latest;
         },
-        warmUp() {
-            const corner = { ...frame, x: 0, y: 0 };
-            WARM_UP_STROKES.forEach((stroke) =>
-                paint(stroke, { frame: corner, before: latest, soFar: latest, firstPoint: 0 }),
-            );
-        },
+        warmUp: () => compileStrokeShaders(graphics, frame.scale, photo.shader),
 
         // The part of the screen in which two masks differ, or null.
         changedArea(mask, earlier, placement) {

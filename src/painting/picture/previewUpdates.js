@@ -39,8 +39,10 @@ export function createPreviewUpdates({ photoThread, replay, history, display }) 
     }
 
     async function warmUp() {
+        if ((await photoThread.run('surveySome')) < 1) return;
         isCold = false;
-        await photoThread.run('warmUp');
+        // Home has done this, unless the thread or its GPU has been lost since.
+        await photoThread.run('compileStrokeShaders');
         display.warmUp();
     }
 

@@ -3,9 +3,7 @@ import { boundsOf } from '../geometry';
 import graphics from '../gpu/mainGraphics';
 import { PIXELS } from '../gpu/pixelFormats';
 import { disposing } from '../gpu/skiaObjects';
-import { TILE, tileRect } from '../mask';
-
-const SQUARE = { width: TILE, height: TILE };
+import { ONE_TILE, tileRect } from '../mask';
 
 // Draws a photo in grey, and then in color through a mask of `size`. Skia fills an alpha-only
 // image with its paint's shader, so a changed tile costs an upload, and no shader of its own.
@@ -19,7 +17,7 @@ export function createSplashPainter(image, size, sampling) {
     function imageOf(tile, index) {
         const known = uploaded.get(index);
         if (known?.tile !== tile) {
-            uploaded.set(index, { tile, image: graphics.makeImage(tile, SQUARE, PIXELS.alpha) });
+            uploaded.set(index, { tile, image: graphics.makeImage(tile, ONE_TILE, PIXELS.alpha) });
             known?.image.dispose();
         }
         return uploaded.get(index).image;

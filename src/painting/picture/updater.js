@@ -26,23 +26,22 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
     const photoThread = openOnPhotoThread(photo, delayMs);
     const replay = createReplay({ photo, photoThread, history, caches });
     const previews = createPreviewUpdates({ photoThread, replay, history, display });
-    const storedMasks = createStoredMasks({ photoThread, replay, history, caches });
-    const lookAhead = createLookAhead(history);
+    const storedMasks = createStoredMasks({ photo, photoThread, replay, history, caches });
+    const lookAhead = createLookAhead(history, replay);
     const running = new Set();
     let untried = new Set();
-    let hasTriedThumbnail = false;
 
     function nextMaskStep(state, work) {
         // Or the masks could be evicted before they are stored.
         if (storedMasks.snapshotsDue().length > 1) return null;
         if (!replay.holds(state)) return work.catchesUp && replay.stepToward(state);
-        const next = work.looksAhead && lookAhead.nextMask(replay.holds);
+        const next = work.looksAhead && lookAhead.nextMask();
         return next && replay.stepToward(next);
     }
 
     function nextPreviewStep(state, work) {
         if (!display.showsExactly(state)) return work.catchesUp && previews.stepToShow(state);
-        const next = work.looksAhead && lookAhead.nextPreview(replay.holds, display.showsExactly);
+        const next = work.looksAhead && lookAhead.nextPreview(display.showsExactly);
         return previews.stepToWarmUp() || (next && previews.stepToShow(next));
     }
 
@@ -63,10 +62,7 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
     }
 
     function nextThumbnail(state, work) {
-        // The first waits for no pause, so that a draft has one from its import on.
-        const isFirst = !hasTriedThumbnail && !running.has(nextPreviewStep);
-        const isDue = (work.storesCaches || isFirst) && display.overview()?.maskAt(state);
-        hasTriedThumbnail ||= Boolean(isDue);
+        const isDue = work.storesCaches && display.overview()?.maskAt(state);
         return isDue && untried.delete('thumbnail') && storeThumbnail(state);
     }
 
@@ -105,7 +101,7 @@ export function createUpdater({ photo, history, caches, display }, { delayMs, on
         photoThread,
         holds: replay.holds,
         distanceTo: replay.distanceTo,
-        isOutpaced: () => lookAhead.isOutpaced(replay.distanceTo),
+        isOutpaced: lookAhead.isOutpaced,
         isIdle: () => running.size === 0,
         renew,
         startSteps(activity) {

@@ -1,6 +1,7 @@
 // Real Skia, through CanvasKit, changed where its tablet bindings behave differently.
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { BaseHostObject, Host } from '@shopify/react-native-skia/lib/module/skia/web/Host';
+import { JsiSkData } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkData';
 import './skiaImages';
 import './skiaSurfaces';
 import { tablet } from './tablet';
@@ -33,3 +34,12 @@ Skia.Shader.MakeRadialGradient = (centre, radius, colors, ...rest) =>
 // It copies the whole backing buffer, whatever part of it the view shows.
 const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
 Skia.Data.fromBytes = (view) => fromBytes(new Uint8Array(view.buffer).slice());
+
+// Data that one thread has disposed of is gone for all of them.
+JsiSkData.prototype.dispose = function () {
+    Object.defineProperty(this, 'ref', {
+        get() {
+            throw new Error('Attempted to access a disposed object.');
+        },
+    });
+};

@@ -1,9 +1,9 @@
 // The app below its screens: drafts, the session and its threads, on the tablet's modules.
 import fs from 'node:fs';
+import { boundsOf } from '../../../src/painting/geometry';
 import { until } from '../../../src/utilities/store';
 import { decode } from '../../support/pictures';
 import { tablet } from '../doubles/tablet';
-import levelsOf from './levelsOf';
 
 export const draftFiles = (id) => fs.readdirSync(tablet.documents('drafts', id)).sort();
 export const draftFile = (id, start) =>
@@ -76,7 +76,7 @@ function editorFor(draft, { onPhotoThread }) {
         },
         async mask() {
             await settled();
-            return levelsOf(await onPhotoThread('readMask', session.history.current()));
+            return onPhotoThread('readMask', session.history.current(), boundsOf(session.photo));
         },
         leave: draft.close,
     };

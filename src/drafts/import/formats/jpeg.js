@@ -1,3 +1,4 @@
+import takeWhile from 'lodash/takeWhile';
 import { hasText, joinBytes, numberBytes, textBytes } from '../../../utilities/bytes';
 import { adobeRgbProfile, profileToApply } from '../color/profiles';
 import { EXIF_LABEL, readExif } from './exif';
@@ -31,6 +32,13 @@ function profileSegments(profile) {
     });
 }
 
+// In the place of the one that it has, if any.
+function withProfile(header, profile) {
+    const before = takeWhile(header, (segment) => !isProfilePart(segment));
+    const after = header.slice(before.length).filter((segment) => !isProfilePart(segment));
+    return [...before, ...profileSegments(profile), ...after];
+}
+
 export const isJpeg = (bytes) => START_OF_IMAGE.every((byte, i) => bytes[i] === byte);
 
 export function readJpeg(bytes, profileIfNone = null) {
@@ -43,7 +51,7 @@ export function readJpeg(bytes, profileIfNone = null) {
     const icc = readProfile(header) ?? (isAdobeRgb ? adobeRgbProfile() : null);
     const profile = profileToApply(icc) ?? profileIfNone;
     const unlabelled = header.filter((segment) => !isProfilePart(segment));
-    const labelled = profile ? [...unlabelled, ...profileSegments(profile)] : header;
+    const labelled = profile ? withProfile(header, profile) : header;
     const isUprightSrgbJpeg = frame.channels <= 3 && orientation === 1 && !profile;
     // With nothing to turn or convert, a file that is only being checked decodes much faster.
     const bare = isUprightSrgbJpeg ? header : unlabelled.filter((segment) => !isExif(segment));
@@ -59,7 +67,9 @@ export function readJpeg(bytes, profileIfNone = null) {
             bytes.subarray(scans[0].start, end),
             ...tail,
         ]);
+    const keepsHeader = write(labelled, scans[0].start).every((byte, at) => byte === bytes[at]);
     const lastScan = scans.at(-1);
+    const ending = hasEndMarker ? [bytes.length] : [lastScan.dataEnd, END_OF_IMAGE];
     const isOnePass = !frame.isProgressive && scans.length === 1;
 
     return {
@@ -68,11 +78,10 @@ export function readJpeg(bytes, profileIfNone = null) {
         isBroken: !hasAllScans && !hasEndMarker,
         isRgbJpeg: frame.channels === 3,
         isUprightSrgbJpeg,
-        file: hasEndMarker
-            ? write(labelled, bytes.length)
-            : write(labelled, lastScan.dataEnd, END_OF_IMAGE),
+        hasEndMarker,
+        file: hasEndMarker && keepsHeader ? bytes : write(labelled, ...ending),
         // At an end marker a decoder makes up the rows that are missing. Without one it fails.
-        bareFile: write(bare, lastScan.dataEnd, isOnePass ? READ_AHEAD : END_OF_IMAGE),
+        makeBareFile: () => write(bare, lastScan.dataEnd, isOnePass ? READ_AHEAD : END_OF_IMAGE),
         scans: scans.map((scan) => ({
             data: bytes.subarray(scan.dataStart, scan.dataEnd),
             isLast: scan === lastScan,

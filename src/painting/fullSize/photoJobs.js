@@ -1,43 +1,39 @@
 'worklet';
 import { boundsOf, unpackPoints } from '../geometry';
 import { createGraphics } from '../gpu/graphics';
-import { strokeTask, WARM_UP_STROKES } from '../gpu/strokeTask';
-import { blankMask, withTiles } from '../mask';
+import { dataOf } from '../gpu/skiaObjects';
+import { compileStrokeShaders, strokeTask } from '../gpu/strokeTask';
+import { blankMask, maskBytes, withTiles } from '../mask';
 import { createMaskCache } from '../maskCache';
-import { surveyPhoto } from '../smart/survey';
+import { createSurvey } from '../smart/survey';
 import { chooseTarget } from '../smart/target';
 import { toSrgbJpeg } from './convert';
 import { decodeAlike, decodesWhole } from './decodeWhole';
-import { decodeTiles, encodeMask, encodeSnapshot } from './maskFile';
+import { greyThumbnail } from './greyThumbnail';
 import { outputTask } from './output';
 import { blockAt, decodePhoto, disposePhoto } from './photo';
-import { reduceMaskTask, reducePhotoTask } from './reduce';
-import { createTasks } from './tasks';
+import { compileReducingShaders, reduceMaskTask, reducePhotoTask } from './reduce';
+import { createTasks, emptyTask } from './tasks';
 import { createTileOrigins } from './tileOrigins';
 
-// At 20 MP, room for the strokes on both sides of a snapshot, which a held Undo needs.
-const MASK_BYTES = 96_000_000;
+// At 20 MP, room for the two dozen masks that keep a held Undo going.
+const MASK_BYTES = 72_000_000;
 const TILES_PER_STEP = 8;
 
-// All that a background thread can be asked to do. It holds the open photo and its recent masks
-// at full size, and nothing that cannot be made again. A state is { position, key }: see
-// history.js.
-export function createJobs(Skia, raster) {
-    const graphics = createGraphics(Skia, raster);
+// All that the photo thread can be asked to do. It holds the open photo and its recent masks at
+// full size, and nothing that cannot be made again. A state is { position, key }: see history.js.
+export function createPhotoJobs(Skia) {
+    const graphics = createGraphics(Skia);
     const origins = createTileOrigins();
     let open = null;
 
     function closePhoto() {
         if (open) disposePhoto(open.photo);
         open = null;
+        graphics.freeTextures();
     }
 
-    function survey() {
-        open.survey ??= surveyPhoto(open.photo);
-        return open.survey;
-    }
-
-    const targetAt = (point, brush) => chooseTarget(open.photo, survey, point, brush);
+    const targetAt = (point, brush) => chooseTarget(open.photo, open.survey.finish, point, brush);
 
     function applying(stroke, before) {
         const { photo } = open;
@@ -51,6 +47,7 @@ export function createJobs(Skia, raster) {
             soFar: before,
             photoUnder: (rect) => blockAt(photo, rect),
             tilesPerStep: TILES_PER_STEP,
+            sharesUnchanged: true,
         };
         return strokeTask(graphics, { ...stroke, ...target }, sources);
     }
@@ -69,7 +66,9 @@ export function createJobs(Skia, raster) {
         // The changes since another state, or since a blank mask if that is null.
         reduceMask(frame, state, since) {
             const earlier = since ? open.masks.get(since) : blankMask(open.photo);
-            return reduceMaskTask(graphics, open.masks.get(state), earlier, frame);
+            const mask = open.masks.get(state);
+            // Either may have been evicted by a job that was already on its way.
+            return mask && earlier ? reduceMaskTask(graphics, mask, earlier, frame) : emptyTask();
         },
         output: (state, size) => outputTask(graphics, open.photo, open.masks.get(state), size),
     };
@@ -78,36 +77,32 @@ export function createJobs(Skia, raster) {
         convert: (file, orientation) => toSrgbJpeg(Skia, file, orientation),
         decodesWhole: (file) => decodesWhole(Skia, file),
         decodeAlike: (file, other) => decodeAlike(Skia, file, other),
-        encodeMask: (mask) => encodeMask(graphics, mask),
-        encodeSnapshot: (changes) => encodeSnapshot(graphics, changes),
-        decodeTiles: (file, size, indexes) => decodeTiles(raster, file, size, indexes),
 
         // Gives its size, or null. An import leaves its photo open for the Editor that follows.
         openPhoto(id, file) {
-            if (open?.id !== id) {
+            const data = dataOf(Skia, file);
+            if (open?.id === id) data.dispose();
+            else {
                 closePhoto();
-                const photo = decodePhoto(graphics, file);
+                const photo = decodePhoto(graphics, data);
                 if (!photo) return null;
-                open = { id, photo, masks: createMaskCache(MASK_BYTES), tasks: createTasks() };
+                const masks = createMaskCache(MASK_BYTES);
+                open = { id, photo, masks, survey: createSurvey(photo), tasks: createTasks() };
             }
             return { width: open.photo.width, height: open.photo.height };
         },
         closePhoto,
-        warmUp() {
-            WARM_UP_STROKES.forEach((stroke) => applying(stroke, blankMask(open.photo)).advance());
-            survey();
-        },
+        greyThumbnail: (size) => greyThumbnail(Skia, open.photo, size),
+        compileReducingShaders: () => compileReducingShaders(graphics),
+        compileStrokeShaders: () => compileStrokeShaders(graphics, 1),
+        surveySome: () => open.survey.advance(),
         chooseTarget: targetAt,
 
         keepMask,
-        readMask: (state) => open.masks.get(state),
+        readMask: (state, area) => maskBytes(open.masks.get(state), area),
+        readTiles: (state, indexes) =>
+            indexes.map((index) => ({ index, tile: open.masks.get(state).tiles[index] })),
         changedIndexes: (state, since) => origins.indexesAfter(open.masks.get(state), since),
-        changedTiles(state, since) {
-            const mask = open.masks.get(state);
-            return origins
-                .indexesAfter(mask, since)
-                .map((index) => ({ index, tile: mask.tiles[index] }));
-        },
         // Lays the `changes` read from each position's file over a held mask, or a blank one.
         keepLoaded(state, base, loaded, cursor) {
             let mask = base ? open.masks.get(base) : blankMask(open.photo);
