@@ -1,23 +1,26 @@
 import files from '../device/files';
-import { readChunks, sizeIn } from '../utilities/pngChunks';
+import keyValue from '../device/keyValue';
 import { eraseDraft } from './deleteDraft';
-import { ORIGINAL_NAME, pathOf } from './format';
+import { ORIGINAL_NAME, pathOf, strokesKey } from './format';
 import { readIdentity } from './identityFile';
+import { readLayout } from './import/formats/jpegLayout';
 import { listCaches } from './journal/cacheFiles';
 import { endsPage, openStrokePages } from './journal/strokePages';
 import { assess, newRecord, readDraft, writeRecord } from './record';
 
-// Without its identity file too, a draft is known by its photo and a mask, which gives its size.
-// No import or delete that is cut short leaves both.
-async function identityFromFiles(id) {
-    const [original] = await files.existing([pathOf(id, ORIGINAL_NAME)]);
-    const mask = (await listCaches(id)).find(({ kind }) => kind === 'mask');
-    const png = original && mask && (await files.read(mask.path));
-    if (!png) return null;
-    const [header] = readChunks(png);
+async function hasPainting(id) {
+    const pages = await keyValue.keys(strokesKey(id));
+    return pages.length > 0 || (await listCaches(id)).some(({ kind }) => kind === 'mask');
+}
+
+// Without its identity file too, a draft is known by its photo and some painting. What is left of
+// an import has no painting, and what is left of a delete has no photo.
+async function identityFromPhoto(id) {
+    const jpeg = (await hasPainting(id)) && (await files.read(pathOf(id, ORIGINAL_NAME)));
+    if (!jpeg) return null;
     const createdAt = new Date().toISOString();
     const origin = { source: 'library', sourceRef: '', title: 'Recovered draft' };
-    return { id, createdAt, ...origin, ...(header && sizeIn(header.body)) };
+    return { id, createdAt, ...origin, ...readLayout(jpeg).frame?.size };
 }
 
 // Reads a draft without changing anything. If its record is missing or torn, one without a
@@ -26,7 +29,7 @@ export async function findDraft(id) {
     const stored = await readDraft(id);
     if (stored.record || stored.condition === 'newer') return stored;
     const written = await readIdentity(id);
-    const identity = written?.version ? written : ((await identityFromFiles(id)) ?? written);
+    const identity = written?.version ? written : ((await identityFromPhoto(id)) ?? written);
     if (!identity) return stored;
     const thumbnail = (await listCaches(id)).find(({ kind }) => kind === 'thumbnail');
     const draft = assess(id, newRecord({ ...identity, thumbnailPath: thumbnail?.path ?? null }));

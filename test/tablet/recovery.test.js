@@ -80,11 +80,23 @@ test('a torn thumbnail is replaced, and opening leaves the edit time alone', asy
     expect(reopened.updatedAt).toBe(record.updatedAt);
 });
 
+function loseRecordAndIdentity() {
+    tablet.values.delete(`draft:${id}`);
+    fs.rmSync(draftFile(id, 'label'));
+}
+
+const tearRecordAndIdentity = () => (cutValue(`draft:${id}`), tear(draftFile(id, 'label')));
+const BIT_OF_PNG_WIDTH = 19 * 8;
+
 test.each([
-    ['missing', () => (tablet.values.delete(`draft:${id}`), fs.rmSync(draftFile(id, 'label')))],
-    ['torn', () => (cutValue(`draft:${id}`), tear(draftFile(id, 'label')))],
-])('with its record and identity file both %s, a draft keeps every stroke', async (_, damage) => {
-    damage();
+    ['missing', 'whole', loseRecordAndIdentity, () => {}],
+    ['missing', 'missing', loseRecordAndIdentity, fs.rmSync],
+    ['missing', 'mis-sized', loseRecordAndIdentity, (mask) => flipBit(mask, BIT_OF_PNG_WIDTH)],
+    ['torn', 'whole', tearRecordAndIdentity, () => {}],
+    ['torn', 'empty', tearRecordAndIdentity, fs.truncateSync],
+])('record and identity file %s, mask %s: every stroke is kept', async (_, __, lose, spoilMask) => {
+    lose();
+    spoilMask(draftFile(id, 'mask'));
     expect(await startApp().list()).toMatchObject([
         { record: { ...SIZE, title: 'Recovered draft' } },
     ]);
@@ -94,12 +106,12 @@ test.each([
 });
 
 function spoilAllThatGivesTheSize() {
-    cutValue(`draft:${id}`);
-    ['label', 'mask'].forEach((name) => fs.truncateSync(draftFile(id, name)));
+    tearRecordAndIdentity();
+    fs.truncateSync(draftFile(id, 'original'));
 }
 
 test.each([
-    ['record, identity file and mask', spoilAllThatGivesTheSize],
+    ['record, identity file and original', spoilAllThatGivesTheSize],
     ['original', () => tear(draftFile(id, 'original'))],
 ])('a draft with a damaged %s says so, can be deleted, and hides no other', async (_, damage) => {
     const other = await paintedDraft(jpeg, []);
