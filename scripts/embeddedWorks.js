@@ -24,7 +24,8 @@ export default [
         source: 'https://skia.org',
         note: `Depending on the platform, Skia includes libjpeg-turbo (IJG, BSD-3-Clause and Zlib),
             libpng (libpng-2.0), libwebp (BSD-3-Clause), zlib (Zlib), Wuffs and piex (Apache-2.0),
-            Expat and HarfBuzz (MIT), FreeType (FTL), ICU (Unicode) and Adobe’s DNG SDK.
+            Expat, HarfBuzz, Brotli and CSSColorParser (MIT), FreeType (FTL), ICU (Unicode),
+            libgrapheme (ISC), Noto Mono (OFL-1.1), Android’s cpu-features and Adobe’s DNG SDK.
 
             This software is based in part on the work of the Independent JPEG Group, and of the
             FreeType Team. It includes DNG technology under license by Adobe.`,
@@ -51,9 +52,9 @@ export default [
         within: '@react-native/virtualized-lists',
         licence: 'Apache-2.0 and others',
         source: 'https://reactnative.dev',
-        note: `On tablets, React Native includes Hermes, fmt and Fresco (MIT), glog and
-            double-conversion (BSD-3-Clause), Boost (BSL-1.0), and Folly, fast_float, fbjni,
-            SoLoader, OkHttp and Okio (Apache-2.0).`,
+        note: `On tablets, React Native includes Hermes, Yoga, fmt, Fresco and Infer’s annotations
+            (MIT), glog, double-conversion and JSR 305’s annotations (BSD-3-Clause), Boost (BSL-1.0),
+            and Folly, fast_float, fbjni, SoLoader, javax.inject, OkHttp and Okio (Apache-2.0).`,
         file: APACHE_TEXT,
     },
     {
@@ -62,8 +63,9 @@ export default [
         licence: 'Apache-2.0 and others',
         source: 'https://github.com/expo/expo',
         note: `On Android, Expo’s modules include AndroidX, Material Components, Kotlin’s libraries,
-            Android Image Cropper and zstd-kmp (Apache-2.0), Glide and Zstandard (BSD), Brotli (MIT)
-            and Pika. On an iPad, they include SDWebImage and its WebP coder (MIT).`,
+            Android Image Cropper, Commons Codec, Commons IO, Gson and zstd-kmp (Apache-2.0), Glide
+            and Zstandard (BSD), and Brotli and Pika (MIT). On an iPad, they include SDWebImage and
+            its WebP coder (MIT).`,
         file: APACHE_TEXT,
     },
 ];
